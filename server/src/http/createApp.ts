@@ -1,0 +1,52 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import { rateLimit } from 'express-rate-limit';
+import helmet from 'helmet';
+
+import type { Context } from '../context.js';
+import { createHealthRoutes } from '../modules/health/healthRoutes.js';
+import type { ApiSettings } from '../settings.js';
+import { createErrorHandler } from './errorHandler.js';
+import { ProblemError, quoteValue } from './problem.js';
+import { createRequestLog } from './requestLog.js';
+import type { Route } from './route.js';
+
+const MAX_BODY_SIZE = '32kb';
+
+function createRoutes(context: Context, settings: ApiSettings): Route[] {
+  return [...createHealthRoutes(context)];
+}
+
+export function createApp(context: Context, settings: ApiSettings): Express {
+  const app = express();
+  app.set('trust proxy', settings.TRUST_PROXY);
+
+  app.use(createRequestLog(context.logger));
+  app.use(helmet());
+  app.use(
+    rateLimit({
+      windowMs: 60_000,
+      limit: settings.RATE_LIMIT_PER_MINUTE,
+      // Its checks print the client's address to the console.
+      validate: false,
+      handler: (_request, _response, next, { limit }) => {
+        next(new ProblemError('rate_limited', `More than ${String(limit)} requests in one minute`));
+      },
+    }),
+  );
+  app.use(compression());
+  app.use(express.json({ limit: MAX_BODY_SIZE }));
+
+  for (const { method, path, handler } of createRoutes(context, settings)) {
+    app[method](path, handler);
+  }
+
+  app.use((request) => {
+    throw new ProblemError(
+      'route_not_found',
+      `No route for ${request.method} ${quoteValue(request.path)}`,
+    );
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,37 @@
+import { STATUS_CODES } from 'node:http';
+
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+import { isConnectionError } from '../db/errors.js';
+import { PROBLEM_STATUSES, ProblemError } from './problem.js';
+
+/** Express and its body parser mark an error in the request with a 4xx `status`. */
+function isClientError(error: unknown): error is Error & { status: number } {
+  return error instanceof Error && 'status' in error && Number(error.status) < 500;
+}
+
+function toProblem(error: unknown): ProblemError {
+  if (error instanceof ProblemError) return error;
+  if (isClientError(error)) {
+    const code = error.status === 413 ? 'payload_too_large' : 'invalid_request';
+    return new ProblemError(code, error.message);
+  }
+  if (isConnectionError(error)) {
+    return new ProblemError('database_unavailable', 'The database is unreachable; retry shortly');
+  }
+  return new ProblemError('internal_error', 'The server failed to handle the request');
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response, _next) => {
+    const { code, message } = toProblem(error);
+    const status = PROBLEM_STATUSES[code];
+    if (status >= 500) logger.error({ error }, 'Request failed');
+    response
+      .status(status)
+      .set('Cache-Control', 'no-store')
+      .type('application/problem+json')
+      .json({ title: STATUS_CODES[status], status, code, detail: message });
+  };
+}

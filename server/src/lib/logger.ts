@@ -1,0 +1,20 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+
+/** Returns the driver's error for a failed query, whose wrapper quotes every bound parameter. */
+export function unwrapQueryError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+// An allowlist: other properties, such as PostgreSQL's `detail`, can quote a device id.
+function serializeError(loggedError: unknown): object {
+  const error = unwrapQueryError(loggedError);
+  if (!(error instanceof Error)) return { message: String(error) };
+  const code = 'code' in error ? error.code : undefined;
+  return { type: error.name, code, message: error.message, stack: error.stack };
+}
+
+/** Log an error as `logger.error({ error }, 'message')`. */
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, base: null, serializers: { error: serializeError } }, destination);
+}

@@ -40,17 +40,16 @@ export function buildBulkInsert<Table extends PgTable>(
   return sql`insert into ${table} (${names}) select * from ${buildRecordset(table, rows)}`;
 }
 
-/** Builds an UPDATE by `id` that skips rows with no change. `rows` must not be empty. */
+/** Builds an UPDATE by `id` from `rows`, which must not be empty. */
 export function buildBulkUpdate<Table extends PgTable & { id: PgColumn }>(
   table: Table,
   rows: Partial<Table['$inferSelect']>[],
 ): SQL {
   const fields = getFields(table, rows).filter(([key]) => key !== 'id');
   const names = joinFields(fields, (_, { name }) => sql`${sql.identifier(name)}`);
-  const oldValues = joinFields(fields, (_, column) => sql`${column}`);
   const newValues = joinFields(fields, (key) => sql`source.${sql.identifier(key)}`);
   return sql`
     update ${table} set (${names}) = row(${newValues})
     from ${buildRecordset(table, rows)}
-    where ${table.id} = source.id and row(${oldValues}) is distinct from row(${newValues})`;
+    where ${table.id} = source.id`;
 }

@@ -11,3 +11,7 @@ export function isConnectionError(queryError: unknown): boolean {
   const code = 'code' in error ? String(error.code) : '';
   return CONNECTION_ERROR_CODE.test(code) || CONNECTION_ERROR_MESSAGE.test(error.message);
 }
+
+export function isMissingTableError(error: Error): boolean {
+  return 'code' in error && error.code === '42P01';
+}

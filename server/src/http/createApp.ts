@@ -4,6 +4,7 @@ import { rateLimit } from 'express-rate-limit';
 import helmet from 'helmet';
 
 import type { Context } from '../context.js';
+import { createCatalogRoutes } from '../modules/catalog/catalogRoutes.js';
 import { createHealthRoutes } from '../modules/health/healthRoutes.js';
 import type { ApiSettings } from '../settings.js';
 import { createErrorHandler } from './errorHandler.js';
@@ -14,7 +15,10 @@ import type { Route } from './route.js';
 const MAX_BODY_SIZE = '32kb';
 
 function createRoutes(context: Context, settings: ApiSettings): Route[] {
-  return [...createHealthRoutes(context)];
+  return [
+    ...createCatalogRoutes(context, settings.PUBLIC_BASE_URL),
+    ...createHealthRoutes(context),
+  ];
 }
 
 export function createApp(context: Context, settings: ApiSettings): Express {

@@ -1,0 +1,14 @@
+export async function* splitIntoBatches<Item>(
+  items: AsyncIterable<Item> | Iterable<Item>,
+  batchSize: number,
+): AsyncGenerator<Item[]> {
+  let batch: Item[] = [];
+  for await (const item of items) {
+    batch.push(item);
+    if (batch.length === batchSize) {
+      yield batch;
+      batch = [];
+    }
+  }
+  if (batch.length > 0) yield batch;
+}

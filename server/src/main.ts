@@ -1,0 +1,22 @@
+import { createContext } from './context.js';
+import { startApiServer, stopApiServer } from './http/apiServer.js';
+import { createApp } from './http/createApp.js';
+import { createLogger } from './lib/logger.js';
+import { runEntryPoint, waitForShutdownSignal } from './lib/process.js';
+import { assertMarketCurrency } from './modules/imports/marketCurrency.js';
+import { readApiSettings } from './settings.js';
+
+await runEntryPoint(async () => {
+  const settings = readApiSettings(process.env);
+  const logger = createLogger(settings.LOG_LEVEL);
+  const context = createContext(settings, logger);
+  await assertMarketCurrency(context);
+
+  const server = await startApiServer(createApp(context, settings), settings);
+  logger.info({ port: settings.PORT }, 'API listening');
+
+  const signal = await waitForShutdownSignal();
+  logger.info({ signal }, 'Draining requests');
+  await stopApiServer(server);
+  await context.database.$client.end();
+});

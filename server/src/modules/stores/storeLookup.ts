@@ -1,0 +1,27 @@
+import { eq } from 'drizzle-orm';
+
+import type { Queryable, Transaction } from '../../db/client.js';
+import { stores, type Store } from '../../db/schema/stores.js';
+import { OperatorError } from '../../lib/errors.js';
+
+function requireStore(store: Store | undefined, storeId: string): Store {
+  if (store) return store;
+  throw new OperatorError(
+    `Unknown store ${JSON.stringify(storeId)}; register it with "stores add"`,
+  );
+}
+
+export async function getStore(database: Queryable, storeId: string): Promise<Store> {
+  const [store] = await database.select().from(stores).where(eq(stores.id, storeId));
+  return requireStore(store, storeId);
+}
+
+/** Waits for the store's row lock, which serializes every write to its products and prices. */
+export async function lockStore(transaction: Transaction, storeId: string): Promise<Store> {
+  const [store] = await transaction
+    .select()
+    .from(stores)
+    .where(eq(stores.id, storeId))
+    .for('no key update');
+  return requireStore(store, storeId);
+}

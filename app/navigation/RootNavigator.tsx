@@ -1,0 +1,37 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement } from 'react';
+
+import { SCREEN_TITLES } from '@/constants/strings/common';
+import { useTheme } from '@/hooks/useTheme';
+import { type RootStackParamList } from '@/lib/navigation';
+
+import { ProductScreen } from '../screens/ProductScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { NAVIGATION_THEMES } from './navigationTheme';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const { scheme } = useTheme();
+
+  return (
+    <NavigationContainer direction="rtl" theme={NAVIGATION_THEMES[scheme]}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="Product"
+          component={ProductScreen}
+          getId={({ params }) => params.productId}
+          options={{ title: SCREEN_TITLES.product }}
+        />
+        <Stack.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={{ title: SCREEN_TITLES.settings }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

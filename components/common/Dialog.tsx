@@ -1,0 +1,77 @@
+import { type PropsWithChildren, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ModalOverlay } from './ModalOverlay';
+
+interface DialogProps extends PropsWithChildren {
+  isVisible: boolean;
+  icon: IconName;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+}
+
+/** A confirmation. `children` appear under the message, since a toast would be behind the modal. */
+export function Dialog({
+  isVisible,
+  icon,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+  isDestructive = false,
+  isLoading = false,
+  children,
+}: DialogProps): ReactElement {
+  return (
+    <ModalOverlay isVisible={isVisible} onClose={onCancel} justifyContent="center">
+      <Card role="alertdialog" aria-label={title} style={styles.dialog}>
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <View style={styles.description}>
+            <IconTile icon={icon} tone={isDestructive ? 'negative' : 'accent'} size={56} />
+            <AppText role="heading" size="subtitle" weight="bold" isCentered>
+              {title}
+            </AppText>
+            <AppText color="textSecondary" isCentered>
+              {message}
+            </AppText>
+          </View>
+          {children}
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button label={COMMON_STRINGS.cancel} variant="secondary" onPress={onCancel} />
+        </ScrollView>
+      </Card>
+    </ModalOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '86%',
+    maxWidth: 360,
+    maxHeight: '86%',
+    padding: SPACING.xl,
+    borderRadius: RADIUS.sheet,
+  },
+  content: { gap: SPACING.sm },
+  description: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
+});

@@ -31,3 +31,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewportLayout, height: 100 }),
   };
 });
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

@@ -1,0 +1,20 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+import type { AppServices } from './appServices';
+import { notifyOfNewItems } from './inboxSync';
+
+const TASK_NAME = 'inbox-sync';
+/** A lower bound: the operating system picks the time. */
+const MINIMUM_INTERVAL_MINUTES = 60;
+
+/** Call while the entry point loads: the system runs the task without rendering the app. */
+export function registerInboxTask(services: AppServices): Promise<void> {
+  defineTask(TASK_NAME, () =>
+    notifyOfNewItems(services).then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
+  );
+  return registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
+}

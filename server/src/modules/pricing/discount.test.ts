@@ -1,21 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  getProductId,
-  importDays,
-  importItems,
-  repeatDays,
-} from '../../../test/catalogFactories.js';
+import { importDays, importItems, repeatDays } from '../../../test/catalogFactories.js';
+import { createCatalogQueries } from '../../../test/catalogQueries.js';
 import { createTestApi } from '../../../test/testApi.js';
 import { setUpTestContext } from '../../../test/testContext.js';
 import { refreshExpiredDeals } from '../imports/expiredDeals.js';
 
 const context = setUpTestContext();
 const api = createTestApi(context);
-
-async function getProduct() {
-  return (await api.get(`/products/${await getProductId(context)}`)).body;
-}
+const { getProduct } = createCatalogQueries(context, api);
 
 describe('discount status', () => {
   it('is no_reduction for an invented old price', async () => {

@@ -1,0 +1,106 @@
+import { describe, expect, it } from 'vitest';
+
+import { importItems } from '../../test/catalogFactories.js';
+import { createTestApi } from '../../test/testApi.js';
+import { setUpTestContext } from '../../test/testContext.js';
+import { connectDatabase } from '../db/client.js';
+
+const context = setUpTestContext();
+const api = createTestApi(context);
+
+describe('errors', () => {
+  it('are application/problem+json', async () => {
+    const response = await api.get('/unknown').expect(404);
+
+    expect(response.type).toBe('application/problem+json');
+  });
+
+  it('are 400 for malformed JSON', async () => {
+    const response = await api.post('/events').type('json').send('{"events":');
+
+    expect(response.body).toMatchObject({ status: 400, code: 'invalid_request' });
+  });
+
+  it('are 400 for a malformed percent-encoding', async () => {
+    expect((await api.get('/products/%E0%A4%A')).status).toBe(400);
+  });
+
+  it('are 413 for an oversized body', async () => {
+    const response = await api.post('/events').send({ padding: 'x'.repeat(100_000) });
+
+    expect(response.body).toMatchObject({ status: 413, code: 'payload_too_large' });
+  });
+
+  it('are 429 past the rate limit', async () => {
+    const limitedApi = createTestApi(context, { RATE_LIMIT_PER_MINUTE: '1' });
+    await limitedApi.get('/products').expect(200);
+
+    expect((await limitedApi.get('/products')).body).toMatchObject({
+      status: 429,
+      code: 'rate_limited',
+    });
+  });
+
+  it.each(['/health', '/products'])(
+    'are 503 on %s while the database is unreachable',
+    async (path) => {
+      const database = connectDatabase(
+        'postgres:///laqta?host=/nonexistent-socket-directory',
+        context.logger,
+      );
+
+      const response = await createTestApi({ ...context, database }).get(path);
+
+      expect(response.body).toMatchObject({ status: 503, code: 'database_unavailable' });
+    },
+  );
+});
+
+describe('a public response', () => {
+  it('is cacheable for a minute', async () => {
+    expect((await api.get('/products')).get('Cache-Control')).toBe('public, max-age=60');
+  });
+
+  it('is 304 for a matching ETag', async () => {
+    const etag = (await api.get('/products')).get('ETag')!;
+
+    expect((await api.get('/products').set('If-None-Match', etag)).status).toBe(304);
+  });
+
+  it('shows a new import at once', async () => {
+    await importItems(context, [{ price: 100, advertisedPrice: 200 }]);
+    await api.get('/products');
+    await importItems(context, [{ price: 90, advertisedPrice: 200 }]);
+
+    const response = await api.get('/products').set('Cache-Control', 'max-age=0');
+
+    expect(response.body.items[0].currentPrice).toBe(90);
+  });
+
+  it('is compressed when large', async () => {
+    await importItems(
+      context,
+      ['a', 'b', 'c'].map((externalId) => ({ externalId, advertisedPrice: 200 })),
+    );
+
+    expect(
+      (await api.get('/products').set('Accept-Encoding', 'gzip')).get('Content-Encoding'),
+    ).toBe('gzip');
+  });
+});
+
+describe('the request log', () => {
+  it('holds the route template and no URL, header or address', async () => {
+    await api.get('/products/12345?range=all');
+
+    expect(JSON.parse(context.logLines.at(-1)!)).toEqual({
+      level: 30,
+      time: expect.any(Number),
+      msg: 'Request completed',
+      method: 'GET',
+      route: '/products/:id',
+      status: 404,
+      durationMs: expect.any(Number),
+    });
+  });
+});

@@ -1,0 +1,31 @@
+import { DEMO_STORES } from './content/stores.js';
+import { listModels, type Model } from './models.js';
+import { createDigits, createRandom, shuffleItems } from './random.js';
+
+/** How many stores list a model. Each entry is equally likely. */
+const STORE_COUNTS = [1, 1, 1, 1, 1, 1, 1, 2, 2, 3];
+
+/** One store's listing of a model. */
+export interface Listing extends Model {
+  storeId: string;
+  sku: string;
+}
+
+function listModelListings(model: Model): Listing[] {
+  const { gtin, categoryId } = model;
+  const storeCount = createRandom(`stores:${gtin}`).drawItem(STORE_COUNTS);
+  const candidates = DEMO_STORES.filter(({ categoryIds }) => categoryIds.includes(categoryId));
+  return shuffleItems(candidates, ({ id }) => `${gtin}:${id}`)
+    .slice(0, storeCount)
+    .map(({ id }) => ({
+      ...model,
+      storeId: id,
+      sku: createDigits(`sku:${gtin}:${id}`, 12),
+      basePrice: model.basePrice * createRandom(`markup:${gtin}:${id}`).drawNumber(0.95, 1.07),
+    }));
+}
+
+/** Returns every store's listings, with the product types mixed. */
+export function listListings(): Listing[] {
+  return shuffleItems(listModels().flatMap(listModelListings), ({ sku }) => sku);
+}

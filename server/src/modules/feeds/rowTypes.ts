@@ -26,6 +26,15 @@ export interface HistoryItem {
   inStock: boolean;
 }
 
+/** One row of a coupon file. */
+export interface CouponItem {
+  storeId: string;
+  code: string;
+  descriptionAr: string;
+  startsAt: Date | null;
+  expiresAt: Date | null;
+}
+
 export interface AcceptedRow<Item> {
   rowNumber: number;
   item: Item;

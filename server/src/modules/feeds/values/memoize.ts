@@ -1,0 +1,20 @@
+import { LRUCache } from 'lru-cache';
+
+const MAX_CACHED_CHARACTERS = 1_000_000;
+
+/** Caches a parser of text that repeats from row to row, such as categories and dates. */
+export function memoizeParser<Value>(parse: (text: string) => Value): (text: string) => Value {
+  const cache = new LRUCache<string, { value: Value }>({
+    max: 2000,
+    maxSize: MAX_CACHED_CHARACTERS,
+    sizeCalculation: (_, text) => text.length + 1,
+  });
+  return (text) => {
+    let entry = cache.get(text);
+    if (!entry) {
+      entry = { value: parse(text) };
+      cache.set(text, entry);
+    }
+    return entry.value;
+  };
+}

@@ -1,0 +1,107 @@
+import { stripVTControlCharacters } from 'node:util';
+
+import { decodeHTMLStrict } from 'entities/decode';
+
+import { MAX_ID_LENGTH, MAX_TEXT_LENGTH } from '../limits.js';
+import { InvalidValueError } from './invalidValue.js';
+
+/** What a TextDecoder writes for bytes that are invalid in its encoding. */
+export const REPLACEMENT_CHARACTER = '\uFFFD';
+
+const NON_ASCII = /[^ -~]/;
+const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
+const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cf}]/gu;
+const BIDI_CONTROLS = /\p{Bidi_Control}/gu;
+const IRREGULAR_SPACING = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu;
+const HTML_TAGS = /<\/?(?:a|b|br|div|em|font|h\d|i|p|span|strong|sub|sup|u)(?:[\s/][^<>]*)?>/gi;
+// Most titles hold only these characters, and testing for them is faster than cleaning.
+const NEEDS_CLEANING = /[^ -%'-;=-~،ء-ي]| {2}/;
+
+/** Maps digits of any script and width to ASCII, and removes invisible characters. */
+export function normalizeSymbols(text: string): string {
+  if (!NON_ASCII.test(text)) return text;
+  return (
+    text
+      .normalize('NFKC')
+      .replace(INVISIBLE_CHARACTERS, '')
+      // Both ranges of Arabic digits start at a multiple of 16.
+      .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+      .trim()
+  );
+}
+
+/** Returns the words of `text` in lower case, without diacritics or variant Arabic letters. */
+export function toLookupWords(text: string): string[] {
+  const foldedText = normalizeSymbols(text)
+    .normalize('NFD')
+    .replace(/[\p{M}ـ]/gu, '')
+    .replaceAll('ة', 'ه')
+    .replace(/[ىی]/g, 'ي')
+    .toLowerCase();
+  return foldedText.match(/[\p{L}\p{N}\p{Sc}]+/gu) ?? [];
+}
+
+/** Returns one key for all spellings of a name: `Sale Price`, `sale_price`, `salePrice`. */
+export function toLookupKey(text: string): string {
+  return toLookupWords(text).join('');
+}
+
+function assertStorable(text: string, maxLength: number): void {
+  if (text === '') throw new InvalidValueError('missing_value', 'has no visible text');
+  if (text.length > maxLength) {
+    throw new InvalidValueError('field_too_long', `is longer than ${maxLength} characters`);
+  }
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    throw new InvalidValueError(
+      'undecodable_text',
+      "cannot be decoded; set the file's encoding with --encoding, such as windows-1256",
+    );
+  }
+}
+
+function cleanText(text: string): string {
+  return decodeHTMLStrict(stripVTControlCharacters(text))
+    .replace(HTML_TAGS, ' ')
+    .replace(BIDI_CONTROLS, '')
+    .replace(IRREGULAR_SPACING, ' ')
+    .normalize('NFC')
+    .trim();
+}
+
+/** Parses a title or a description into one line of plain text. */
+export function parseDisplayText(text: string): string {
+  const displayText = NEEDS_CLEANING.test(text) ? cleanText(text) : text;
+  assertStorable(displayText, MAX_TEXT_LENGTH);
+  return displayText;
+}
+
+/** Parses a coupon code, which must stay exactly as the store wrote it. */
+export function parseCode(text: string): string {
+  const code = text.replace(INVISIBLE_CHARACTERS, '').trim();
+  assertStorable(code, MAX_ID_LENGTH);
+  return code;
+}
+
+/** Parses a product's or a store's id. */
+export function parseId(text: string): string {
+  // Data tools write the integer 12 as 12.0.
+  const id = normalizeSymbols(text).replace(/^(\d+)\.0$/, '$1');
+  assertStorable(id, MAX_ID_LENGTH);
+  if (/^\d\.\d+E\+\d+$/i.test(id)) {
+    throw new InvalidValueError(
+      'invalid_id',
+      'was rounded by a spreadsheet; format the column as text',
+    );
+  }
+  // V8 keeps a substring's whole parent alive, and an import holds every id until it ends.
+  return Buffer.from(id).toString();
+}
+
+const GTIN_LENGTH = 14;
+
+/** Returns the GTIN padded to 14 digits, or null for other text and for fillers such as 00000000. */
+export function parseGtin(text: string): string | null {
+  const digits = normalizeSymbols(text).replace(/[ -]|\.0$/g, '');
+  const isGtin = /^\d{8,14}$/.test(digits) && !/^(\d)\1+$/.test(digits);
+  return isGtin ? digits.padStart(GTIN_LENGTH, '0') : null;
+}

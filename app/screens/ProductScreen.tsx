@@ -1,15 +1,47 @@
-import { useNavigation } from '@react-navigation/native';
+import { type NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement } from 'react';
 
+import { ErrorState } from '@/components/common/ErrorState';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { StateView } from '@/components/common/StateView';
+import { ProductDetail } from '@/components/product/ProductDetail';
+import { ProductDetailSkeleton } from '@/components/product/ProductDetailSkeleton';
 import { SCREEN_TITLES } from '@/constants/strings/common';
+import { PRODUCT_STRINGS } from '@/constants/strings/product';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useProduct } from '@/hooks/useProduct';
+import { type RootStackParamList } from '@/lib/navigation';
 
-export function ProductScreen(): ReactElement {
-  const navigation = useNavigation();
+type ProductScreenProps = NativeStackScreenProps<RootStackParamList, 'Product'>;
+
+export function ProductScreen({ route, navigation }: ProductScreenProps): ReactElement {
+  const { data: product, isUnavailable, isLoading, refetch } = useProduct(route.params.productId);
+  const isOffline = useIsOffline();
+
+  function renderContent(): ReactElement {
+    if (isUnavailable) {
+      return (
+        <StateView
+          icon="bag-remove-outline"
+          title={PRODUCT_STRINGS.unavailableTitle}
+          message={PRODUCT_STRINGS.unavailableMessage}
+          action={{
+            label: PRODUCT_STRINGS.browseDeals,
+            onPress: () => navigation.popTo('Tabs', { screen: 'Deals' }),
+          }}
+        />
+      );
+    }
+    if (product) return <ProductDetail product={product} />;
+    if (isLoading) return <ProductDetailSkeleton />;
+    return <ErrorState isOffline={isOffline} onRetry={() => void refetch()} />;
+  }
+
   return (
     <Screen>
       <ScreenHeader title={SCREEN_TITLES.product} onBack={() => navigation.goBack()} />
+      {renderContent()}
     </Screen>
   );
 }

@@ -1,0 +1,49 @@
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { SPACING } from '@/constants/layout';
+import { PRODUCT_STRINGS } from '@/constants/strings/product';
+import { useBuyProduct } from '@/hooks/useBuyProduct';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { type Product } from '@/lib/api/types';
+
+export function BuyBar({ product }: { product: Product }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOffline = useIsOffline();
+  const buyProduct = useBuyProduct(product);
+
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+      <AppText size="caption" color={isOffline ? 'warning' : 'textSecondary'} isCentered>
+        {isOffline ? PRODUCT_STRINGS.buyOffline : PRODUCT_STRINGS.affiliateNote}
+      </AppText>
+      <View style={styles.actions}>
+        <Button
+          label={PRODUCT_STRINGS.buy(product.store.name)}
+          icon="open-outline"
+          isDisabled={isOffline}
+          onPress={buyProduct}
+          style={styles.buyButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    gap: 6,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  buyButton: { flex: 1 },
+}));

@@ -1,0 +1,50 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { SPACING } from '@/constants/layout';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { LIST_STRINGS } from '@/constants/strings/deals';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { type ProductPagesResult } from '@/hooks/useProductPages';
+
+import { ProductListSkeleton } from './ProductListSkeleton';
+
+export function ProductListFooter({ query }: { query: ProductPagesResult }): ReactElement {
+  const isOffline = useIsOffline();
+
+  if (!query.hasNextPage) {
+    return (
+      <View style={styles.footer}>
+        <Icon name="checkmark-done" color="textSecondary" />
+        <AppText size="small" color="textSecondary" isCentered>
+          {LIST_STRINGS.end}
+        </AppText>
+      </View>
+    );
+  }
+
+  if (!query.isFetchingNextPage && (query.isFetchNextPageError || isOffline)) {
+    return (
+      <View style={styles.footer}>
+        <AppText color="textSecondary" isCentered>
+          {isOffline ? LIST_STRINGS.pageOffline : LIST_STRINGS.pageFailed}
+        </AppText>
+        <Button
+          label={COMMON_STRINGS.retry}
+          icon="refresh"
+          variant="inverse"
+          onPress={() => void query.fetchNextPage()}
+        />
+      </View>
+    );
+  }
+
+  return <ProductListSkeleton cardCount={1} />;
+}
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
+});

@@ -1,0 +1,19 @@
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { PRODUCT_STRINGS } from '@/constants/strings/product';
+import { type Product } from '@/lib/api/types';
+import { showToast } from '@/services/toast';
+
+import { useTheme } from './useTheme';
+
+/** Returns the action that opens the store's page in the in-app browser. */
+export function useBuyProduct(product: Product): () => void {
+  const { colors } = useTheme();
+
+  return function buyProduct() {
+    openBrowserAsync(product.buyUrl, {
+      toolbarColor: colors.card,
+      controlsColor: colors.accent,
+    }).catch(() => showToast({ message: PRODUCT_STRINGS.buyFailed, tone: 'error' }));
+  };
+}

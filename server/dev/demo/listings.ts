@@ -2,9 +2,6 @@ import { DEMO_STORES } from './content/stores.js';
 import { listModels, type Model } from './models.js';
 import { createDigits, createRandom, shuffleItems } from './random.js';
 
-/** How many stores list a model. Each entry is equally likely. */
-const STORE_COUNTS = [1, 1, 1, 1, 1, 1, 1, 2, 2, 3];
-
 /** One store's listing of a model. */
 export interface Listing extends Model {
   storeId: string;
@@ -12,8 +9,7 @@ export interface Listing extends Model {
 }
 
 function listModelListings(model: Model): Listing[] {
-  const { gtin, categoryId } = model;
-  const storeCount = createRandom(`stores:${gtin}`).drawItem(STORE_COUNTS);
+  const { gtin, categoryId, storeCount } = model;
   const candidates = DEMO_STORES.filter(({ categoryIds }) => categoryIds.includes(categoryId));
   return shuffleItems(candidates, ({ id }) => `${gtin}:${id}`)
     .slice(0, storeCount)

@@ -22,8 +22,10 @@ const CONTENT_BY_CATEGORY: Record<CategoryId, CategoryContent> = {
   home: HOME,
 };
 
-const MAX_MODELS_PER_VARIANT = 17;
+const MAX_MODELS_PER_VARIANT = 22;
 const LATIN_FIRST_PROBABILITY = 0.4;
+/** How many stores list a model. Each entry is equally likely. */
+const STORE_COUNTS = [1, 1, 1, 1, 1, 1, 1, 2, 2, 3];
 
 /** One manufactured product, which several stores can list. */
 export interface Model {
@@ -33,6 +35,7 @@ export interface Model {
   imageUrls: string[];
   /** In riyals, before a store's markup and rounding. */
   basePrice: number;
+  storeCount: number;
 }
 
 interface Variant {
@@ -41,16 +44,27 @@ interface Variant {
   price: number;
 }
 
-function buildTitle({ productType, label }: Variant, brand: string, feature: string): string {
+function buildDescription(
+  productType: ProductType,
+  brand: string,
+  feature: string,
+  label: string,
+): string {
   const { name, isBrandName } = productType;
-  if (isBrandName) return `${name} ${feature}، ${label}`;
+  if (isBrandName) return `${name} ${feature}`;
   const random = createRandom(`title:${name}:${label}:${brand}:${feature}`);
   if (/^[a-z]/i.test(brand) && random.drawBoolean(LATIN_FIRST_PROBABILITY)) {
-    return `${brand} ${name} ${feature}، ${label}`;
+    return `${brand} ${name} ${feature}`;
   }
-  // A second "من" directly after a material ("من القطن") would read badly.
-  if (`${name} ${feature}`.includes('من ')) return `${name} ${feature}، ${label} - ${brand}`;
-  return `${name} ${feature} من ${brand}، ${label}`;
+  // "من" also introduces a material, and twice in one title it reads badly.
+  const brandPrefix = / من /.test(`${name} ${feature} ${label}`) ? 'ماركة' : 'من';
+  return `${name} ${brandPrefix} ${brand} ${feature}`;
+}
+
+function buildTitle({ productType, label }: Variant, brand: string, feature: string): string {
+  const description = buildDescription(productType, brand, feature, label);
+  // After a comma, a number would join a Latin word's left-to-right run and appear before it.
+  return /[a-z]\d*$/i.test(description) ? `${description} (${label})` : `${description}، ${label}`;
 }
 
 /** Returns a GTIN-14 in the range 020, which GS1 assigns to no manufacturer. */
@@ -64,15 +78,20 @@ function buildGtin(title: string): string {
 }
 
 /**
- * A category's cheapest and dearest variants get one model each, and those between get more, so
- * that no product type fills the first page of a price sort.
+ * A category's cheapest and most expensive variants get one model at one store, and those between
+ * get more, so that no product type fills the first page of a price sort.
  */
 function countModels(priceRank: number, variantCount: number): number {
   const distanceFromEnd = Math.min(priceRank, variantCount - 1 - priceRank);
   return Math.min(Math.max(distanceFromEnd - 9, 1), MAX_MODELS_PER_VARIANT);
 }
 
-function buildModel(categoryId: CategoryId, variant: Variant, title: string): Model {
+function buildModel(
+  categoryId: CategoryId,
+  variant: Variant,
+  title: string,
+  modelCount: number,
+): Model {
   const { pictures, isBrandName } = variant.productType;
   const random = createRandom(`model:${title}`);
   const color = random.drawItem(Object.keys(DRAWING_COLORS));
@@ -82,6 +101,7 @@ function buildModel(categoryId: CategoryId, variant: Variant, title: string): Mo
     categoryId,
     imageUrls: pictures.map((picture) => buildPictureUrl(picture, color)),
     basePrice: variant.price * (isBrandName ? 1 : random.drawNumber(0.85, 1.2)),
+    storeCount: modelCount === 1 ? 1 : random.drawItem(STORE_COUNTS),
   };
 }
 
@@ -101,9 +121,10 @@ function listCategoryModels(categoryId: CategoryId): Model[] {
     const titles = brands.flatMap((brand) =>
       variant.productType.features.map((feature) => buildTitle(variant, brand, feature)),
     );
+    const modelCount = countModels(priceRank, variants.length);
     return shuffleItems([...new Set(titles)], (title) => title)
-      .slice(0, countModels(priceRank, variants.length))
-      .map((title) => buildModel(categoryId, variant, title));
+      .slice(0, modelCount)
+      .map((title) => buildModel(categoryId, variant, title, modelCount));
   });
 }
 

@@ -7,6 +7,7 @@ import { createRandom, type Random } from './random.js';
 // A listing's calendar is a sequence of cycles. Each draws its own price pattern, so the offer of
 // any day can be computed without the days before it.
 const CYCLE_DAY_COUNT = 76;
+const MIN_DISCOUNT = 0.14;
 const FLAT_PRICE_PROBABILITY = 0.05;
 const STOCKOUT_PROBABILITY = 0.3;
 
@@ -27,7 +28,10 @@ function roundToRetailPrice(riyals: number): Money {
 /** Deep discounts are rare, and rarer on expensive products. */
 function drawDiscount(random: Random, basePrice: number): number {
   const maxDiscount = basePrice < 400 ? 0.68 : basePrice < 1500 ? 0.42 : 0.26;
-  return 0.12 + (maxDiscount - 0.12) * random.drawNumber(0, 1) * random.drawNumber(0.4, 1);
+  return (
+    MIN_DISCOUNT +
+    (maxDiscount - MIN_DISCOUNT) * random.drawNumber(0, 1) * random.drawNumber(0.4, 1)
+  );
 }
 
 function listCycleOffers({ sku, basePrice }: Listing, cycleIndex: number): Offer[] {

@@ -27,25 +27,26 @@ function buildRegularPhases(random: Random): Phase[] {
 /** A real sale, then a further cut without an advertised old price. */
 const buildSale: PricePattern = (random, discount) => [
   ...buildRegularPhases(random),
-  { dayCount: random.drawInteger(22, 30), ratio: 1 - discount, advertisedRatio: 1 },
-  { ratio: (1 - discount) * random.drawNumber(0.86, 0.93) },
+  { dayCount: random.drawInteger(20, 30), ratio: 1 - discount * 0.65, advertisedRatio: 1 },
+  { ratio: 1 - discount },
 ];
 
 /** A real sale that deepens in steps. */
 const buildMarkdown: PricePattern = (random, discount) => [
   ...buildRegularPhases(random),
-  { dayCount: random.drawInteger(4, 10), ratio: 1 - discount * 0.5, advertisedRatio: 1 },
+  { dayCount: random.drawInteger(4, 10), ratio: 1 - discount * 0.6, advertisedRatio: 1 },
   { dayCount: random.drawInteger(14, 20), ratio: 1 - discount, advertisedRatio: 1 },
-  { ratio: (1 - discount) * random.drawNumber(0.86, 0.93) },
+  { ratio: (1 - discount) * 0.92 },
 ];
 
-/** A short rise, then a "cut" from it to `saleRatio`. */
+/** A short rise, then "cuts" from it down to `saleRatio`. */
 function buildRiseAndCut(random: Random, discount: number, saleRatio: number): Phase[] {
   const advertisedRatio = saleRatio / (1 - discount);
   return [
-    { dayCount: random.drawInteger(12, 18), ratio: random.drawNumber(1, 1.06), advertisedRatio },
-    { dayCount: random.drawInteger(16, 20), ratio: 1, advertisedRatio },
+    { dayCount: random.drawInteger(12, 18), ratio: random.drawNumber(1, 1.06) },
+    { dayCount: random.drawInteger(16, 20), ratio: 1 },
     { dayCount: random.drawInteger(6, 12), ratio: advertisedRatio },
+    { dayCount: random.drawInteger(5, 14), ratio: (1 + saleRatio) / 2, advertisedRatio },
     { ratio: saleRatio, advertisedRatio },
   ];
 }
@@ -73,9 +74,9 @@ export const buildFlatPrice: PricePattern = (_random, discount) => [
 
 /** Each entry is equally likely. */
 export const CHANGING_PATTERNS = [
-  ...Array<PricePattern>(5).fill(buildSale),
-  ...Array<PricePattern>(3).fill(buildMarkdown),
-  buildOverstatedSale,
-  buildEmptySale,
-  buildInflatedListPrice,
+  ...Array<PricePattern>(6).fill(buildSale),
+  ...Array<PricePattern>(4).fill(buildMarkdown),
+  ...Array<PricePattern>(3).fill(buildOverstatedSale),
+  ...Array<PricePattern>(2).fill(buildEmptySale),
+  ...Array<PricePattern>(3).fill(buildInflatedListPrice),
 ];

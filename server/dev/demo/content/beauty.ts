@@ -23,7 +23,7 @@ export const BEAUTY: CategoryContent = {
     },
     {
       name: 'بخور عود مروكي',
-      pictures: ['🪵'],
+      pictures: ['incense-burner'],
       features: ['للمجالس والمناسبات', 'بكِسر منتقاة', 'في علبة فاخرة'],
       pricesByVariant: { '15 جرامًا': 99, أوقية: 279, '4 أوقيات': 1049 },
     },

@@ -99,7 +99,7 @@ export const MOBILE_PHONES: CategoryContent = {
     },
     {
       name: 'باور بانك',
-      pictures: ['🔋'],
+      pictures: ['power-bank'],
       features: ['بشحن سريع وثلاثة منافذ', 'بشاشة رقمية', 'بشحن لاسلكي مغناطيسي'],
       pricesByVariant: { '5000 مللي أمبير': 39, '10000 مللي أمبير': 99, '27000 مللي أمبير': 259 },
     },
@@ -135,8 +135,8 @@ export const MOBILE_PHONES: CategoryContent = {
     },
     {
       name: 'حامل جوال مغناطيسي',
-      pictures: ['🧲'],
-      features: ['لفتحة مكيف السيارة', 'بدوران 360 درجة', 'للمكتب والسيارة'],
+      pictures: ['phone-stand'],
+      features: ['بقاعدة ثابتة', 'بدوران 360 درجة', 'للمكتب والسيارة'],
       pricesByVariant: { 'قطعة واحدة': 21, 'مع شاحن لاسلكي': 95 },
     },
     {

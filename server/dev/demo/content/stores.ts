@@ -12,14 +12,14 @@ export const DEMO_STORES: DemoStore[] = [
     id: 'madar',
     name: 'متجر المدار',
     isAffiliate: true,
-    categoryIds: ['electronics', 'mobile_phones', 'kitchen', 'sports'],
+    categoryIds: ['electronics', 'mobile_phones', 'kitchen', 'kids', 'sports'],
   },
   { id: 'sufra', name: 'بيت السفرة', isAffiliate: true, categoryIds: ['kitchen', 'home'] },
   {
     id: 'maydan',
     name: 'ميدان الرياضة',
     isAffiliate: false,
-    categoryIds: ['sports', 'fashion', 'kids'],
+    categoryIds: ['sports'],
   },
   { id: 'sighar', name: 'عالم الصغار', isAffiliate: true, categoryIds: ['kids'] },
   {
@@ -29,6 +29,11 @@ export const DEMO_STORES: DemoStore[] = [
     categoryIds: ['electronics', 'mobile_phones'],
   },
   { id: 'lama', name: 'خزانة لمى', isAffiliate: true, categoryIds: ['fashion', 'beauty'] },
-  { id: 'khuzama', name: 'دار الخزامى', isAffiliate: false, categoryIds: ['beauty', 'home'] },
+  {
+    id: 'khuzama',
+    name: 'دار الخزامى',
+    isAffiliate: false,
+    categoryIds: ['fashion', 'beauty', 'home'],
+  },
   { id: 'waha', name: 'سوق الواحة', isAffiliate: true, categoryIds: CATEGORY_IDS },
 ];

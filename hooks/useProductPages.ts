@@ -2,6 +2,7 @@ import {
   hashKey,
   type InfiniteData,
   type QueryClient,
+  type QueryPersister as TanstackPersister,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQueryClient,
@@ -49,7 +50,8 @@ export function useProductPages(options: ProductPagesOptions): ProductPagesResul
     refetchOnReconnect: isShortList,
     refetchOnWindowFocus: isShortList,
     enabled,
-    persister,
+    // The library types its persister for plain queries only, though it handles infinite ones.
+    persister: persister as TanstackPersister<ProductPage, unknown[], number> | undefined,
   });
 
   useEffect(() => () => keepFirstPage(queryClient, queryHash), [queryClient, queryHash]);

@@ -8,6 +8,7 @@ import { createInboxRepository, type InboxRepository } from './inboxRepository';
 import type { PushService } from './pushService';
 import { createQueryClient } from './queryClient';
 import { createQueryPersister, type QueryPersister } from './queryPersister';
+import { showRevertToast } from './watchActions';
 import { createWatchlist, type Watchlist } from './watchlist';
 import { createWatchRepository } from './watchRepository';
 
@@ -38,7 +39,7 @@ export function createAppServices(environment: Environment): AppServices {
     api,
     device,
     repository: createWatchRepository(database),
-    onRevert: () => undefined,
+    onRevert: showRevertToast,
   });
 
   async function clearDeviceData(): Promise<void> {

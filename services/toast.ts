@@ -9,7 +9,7 @@ export interface ToastOptions {
 
 const VISIBILITY_MS = 3000;
 // Long enough for a screen reader user to hear the message and move to the action.
-const ACTION_VISIBILITY_MS = 8000;
+export const ACTION_VISIBILITY_MS = 8000;
 
 export function showToast(options: ToastOptions): void {
   const { message, action } = options;

@@ -11,6 +11,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { formatUnreadTabLabel, SCREEN_TITLES } from '@/constants/strings/common';
 import { FONT_FAMILIES } from '@/constants/typography';
+import { useUnreadCount } from '@/hooks/useInbox';
 import { formatInteger } from '@/lib/format/numbers';
 import { type TabParamList } from '@/lib/navigation';
 
@@ -19,6 +20,7 @@ import { DealsScreen } from '../screens/DealsScreen';
 import { InboxScreen } from '../screens/InboxScreen';
 import { RadarScreen } from '../screens/RadarScreen';
 import { SearchScreen } from '../screens/SearchScreen';
+import { DeviceSync } from './DeviceSync';
 
 const MAX_BADGE_COUNT = 99;
 // The tab bar's height is fixed, so its labels cannot grow as far as other text.
@@ -28,10 +30,11 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
-  const unreadCount = 0;
+  const unreadCount = useUnreadCount();
 
   return (
     <Tab.Navigator
+      layout={({ children }) => <DeviceSync>{children}</DeviceSync>}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -1,0 +1,154 @@
+import { type ReactElement, useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { AppPressable } from '@/components/common/AppPressable';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { TARGET_PRICE_STRINGS } from '@/constants/strings/watchlist';
+import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_SIZES } from '@/constants/typography';
+import { createThemedStyles } from '@/hooks/useTheme';
+import type { Product } from '@/lib/api/types';
+import { localizeNumeral } from '@/lib/format/digits';
+import { formatPrice, getCurrencySymbol } from '@/lib/format/prices';
+import { parseTargetPrice, suggestTargetPrices } from '@/lib/watchPrices';
+
+const MAX_INPUT_LENGTH = 12;
+
+interface TargetPriceFormProps {
+  product: Product;
+  targetPrice: number | null;
+  /** null removes the target. */
+  onSave: (targetPrice: number | null) => void;
+}
+
+export function TargetPriceForm({
+  product,
+  targetPrice,
+  onSave,
+}: TargetPriceFormProps): ReactElement {
+  const styles = useStyles();
+  const [text, setText] = useState(targetPrice === null ? '' : toInputText(targetPrice));
+  const [error, setError] = useState<string>();
+  const { currency, currentPrice } = product;
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setError(undefined);
+  }
+
+  function submitForm(): void {
+    const result = parseTargetPrice(text, product);
+    if ('error' in result) setError(result.error);
+    else onSave(result.price);
+  }
+
+  return (
+    <>
+      <AppText size="small" color="textSecondary">
+        {TARGET_PRICE_STRINGS.explanation(formatPrice(currentPrice, currency))}
+      </AppText>
+
+      <View style={styles.fieldGroup}>
+        <AppText size="small" weight="semibold">
+          {TARGET_PRICE_STRINGS.fieldLabel}
+        </AppText>
+        <View style={[styles.field, error !== undefined && styles.invalidField]}>
+          <TextInput
+            aria-label={TARGET_PRICE_STRINGS.fieldLabel}
+            value={text}
+            onChangeText={changeText}
+            onSubmitEditing={submitForm}
+            inputMode="decimal"
+            maxLength={MAX_INPUT_LENGTH}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.input}
+          />
+          <AppText weight="medium" color="textSecondary">
+            {getCurrencySymbol(currency)}
+          </AppText>
+        </View>
+        {error !== undefined && (
+          <AppText role="alert" aria-live="polite" size="small" color="negative">
+            {error}
+          </AppText>
+        )}
+      </View>
+
+      <View role="radiogroup" style={styles.row}>
+        {suggestTargetPrices(product).map(({ label, price }) => {
+          const isSelected = text === toInputText(price);
+          return (
+            <AppPressable
+              key={price}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => changeText(toInputText(price))}
+              style={[styles.suggestion, isSelected && styles.selectedSuggestion]}
+            >
+              <AppText weight="bold" color={isSelected ? 'accent' : 'text'} isCentered>
+                {formatPrice(price, currency)}
+              </AppText>
+              <AppText size="caption" color="textSecondary" isCentered>
+                {label}
+              </AppText>
+            </AppPressable>
+          );
+        })}
+      </View>
+
+      <View style={styles.row}>
+        <Button label={TARGET_PRICE_STRINGS.save} onPress={submitForm} style={styles.button} />
+        {targetPrice !== null && (
+          <Button
+            label={TARGET_PRICE_STRINGS.remove}
+            variant="secondary"
+            onPress={() => onSave(null)}
+            style={styles.button}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+/** Without grouping, since a typed comma is a decimal separator. */
+function toInputText(price: number): string {
+  return localizeNumeral(String(price));
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  fieldGroup: { gap: SPACING.xs },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderWidth: 1.5,
+    borderColor: colors.switchTrack,
+    borderRadius: RADIUS.control,
+  },
+  invalidField: { borderColor: colors.negative },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 54,
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: TEXT_SIZES.headline.fontSize,
+    color: colors.text,
+    // Unlike Text, TextInput does not mirror its alignment under RTL.
+    textAlign: 'right',
+  },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  suggestion: {
+    flex: 1,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+  selectedSuggestion: { borderColor: colors.accentFill, backgroundColor: colors.accentTint },
+  button: { flex: 1, marginTop: SPACING.xs },
+}));

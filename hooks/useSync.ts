@@ -1,0 +1,35 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { syncInbox } from '@/services/inboxSync';
+
+import { INBOX_QUERY_KEY } from './useInbox';
+import { useServices } from './useServices';
+
+// Each sync is a query that is always stale, so it runs when a screen that uses it mounts, on each
+// return to the foreground and on reconnection. Its result goes to SQLite, not to `data`.
+
+export const WATCH_SYNC_QUERY_KEY = ['watchSync'];
+
+export function useWatchSync(): UseQueryResult<null> {
+  const { watchlist } = useServices();
+  return useQuery({
+    queryKey: WATCH_SYNC_QUERY_KEY,
+    queryFn: () => watchlist.sync().then(() => null),
+    staleTime: 0,
+  });
+}
+
+export function useInboxSync(): UseQueryResult<null> {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['inboxSync'],
+    async queryFn({ client }) {
+      // Also after a failure, because the background task may have stored items.
+      await syncInbox(services).finally(() =>
+        client.invalidateQueries({ queryKey: INBOX_QUERY_KEY }),
+      );
+      return null;
+    },
+    staleTime: 0,
+  });
+}

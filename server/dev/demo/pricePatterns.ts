@@ -31,12 +31,12 @@ const buildSale: PricePattern = (random, discount) => [
   { ratio: 1 - discount },
 ];
 
-/** A real sale that deepens in steps. */
+/** A real clearance that deepens in steps, to beyond `discount`. */
 const buildMarkdown: PricePattern = (random, discount) => [
   ...buildRegularPhases(random),
   { dayCount: random.drawInteger(4, 10), ratio: 1 - discount * 0.6, advertisedRatio: 1 },
-  { dayCount: random.drawInteger(14, 20), ratio: 1 - discount, advertisedRatio: 1 },
-  { ratio: (1 - discount) * 0.92 },
+  { dayCount: random.drawInteger(14, 20), ratio: 1 - discount * 1.08, advertisedRatio: 1 },
+  { ratio: (1 - discount * 1.08) * 0.92 },
 ];
 
 /** A short rise, then "cuts" from it down to `saleRatio`. */

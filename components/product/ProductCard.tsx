@@ -6,6 +6,7 @@ import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ProductImage } from '@/components/common/ProductImage';
+import { WatchButton } from '@/components/watchlist/WatchButton';
 import { SPACING } from '@/constants/layout';
 import { type Product } from '@/lib/api/types';
 import { applyRtlBase } from '@/lib/format/bidi';
@@ -66,7 +67,9 @@ export const ProductCard = memo(function ProductCard({
         </View>
       </AppPressable>
       {/* A sibling, because screen readers cannot reach a button inside another button. */}
-      <View style={styles.watchButton}></View>
+      <View style={styles.watchButton}>
+        <WatchButton product={product} variant="card" />
+      </View>
     </Card>
   );
 });

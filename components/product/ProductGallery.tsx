@@ -1,11 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import {
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { ProductImage } from '@/components/common/ProductImage';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -13,49 +7,49 @@ import { PRODUCT_STRINGS } from '@/constants/strings/product';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatInteger } from '@/lib/format/numbers';
 
-const IMAGE_HEIGHT = 184;
+const IMAGE_HEIGHT = 168;
 /** How far the first card under the gallery covers it. */
 export const GALLERY_OVERLAP = 20;
 
 export function ProductGallery({ imageUrls }: { imageUrls: string[] }): ReactElement {
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const [pageIndex, setPageIndex] = useState(0);
-  const pageUrls = imageUrls.length > 0 ? imageUrls : [undefined];
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    setPageIndex(Math.round(Math.abs(nativeEvent.contentOffset.x) / width));
+  if (imageUrls.length <= 1) {
+    return (
+      <View style={styles.gallery}>
+        <ProductImage url={imageUrls[0]} size={IMAGE_HEIGHT} style={{ width }} />
+      </View>
+    );
   }
 
+  // Each page draws its own position, so nothing depends on the scroll offset, whose origin in RTL
+  // differs between platforms.
   return (
     <View style={styles.gallery}>
-      <ScrollView
-        horizontal
-        pagingEnabled
-        scrollEnabled={pageUrls.length > 1}
-        showsHorizontalScrollIndicator={false}
-        onScroll={handleScroll}
-        scrollEventThrottle={50}
-      >
-        {pageUrls.map((url, index) => (
-          <ProductImage key={index} url={url} size={IMAGE_HEIGHT} style={{ width }} />
+      <ScrollView horizontal pagingEnabled showsHorizontalScrollIndicator={false}>
+        {imageUrls.map((url, pageIndex) => (
+          <View
+            key={pageIndex}
+            accessible
+            role="img"
+            aria-label={PRODUCT_STRINGS.imagePosition(
+              formatInteger(pageIndex + 1),
+              formatInteger(imageUrls.length),
+            )}
+          >
+            <ProductImage url={url} size={IMAGE_HEIGHT} style={{ width }} />
+            <View style={styles.dots}>
+              {imageUrls.map((_, dotIndex) => (
+                <View
+                  key={dotIndex}
+                  style={[styles.dot, dotIndex === pageIndex && styles.activeDot]}
+                />
+              ))}
+            </View>
+          </View>
         ))}
       </ScrollView>
-      {pageUrls.length > 1 && (
-        <View
-          accessible
-          role="img"
-          aria-label={PRODUCT_STRINGS.imagePosition(
-            formatInteger(pageIndex + 1),
-            formatInteger(pageUrls.length),
-          )}
-          style={styles.dots}
-        >
-          {pageUrls.map((_, index) => (
-            <View key={index} style={[styles.dot, index === pageIndex && styles.activeDot]} />
-          ))}
-        </View>
-      )}
     </View>
   );
 }

@@ -5,7 +5,13 @@ import helmet from 'helmet';
 
 import type { Context } from '../context.js';
 import { createCatalogRoutes } from '../modules/catalog/catalogRoutes.js';
+import { createCouponRoutes } from '../modules/coupons/couponRoutes.js';
+import { createDeviceRoutes } from '../modules/devices/deviceRoutes.js';
+import { createEventRoutes } from '../modules/events/eventRoutes.js';
 import { createHealthRoutes } from '../modules/health/healthRoutes.js';
+import { createInboxRoutes } from '../modules/inbox/inboxRoutes.js';
+import { createSearchRoutes } from '../modules/search/searchRoutes.js';
+import { createWatchRoutes } from '../modules/watches/watchRoutes.js';
 import type { ApiSettings } from '../settings.js';
 import { createErrorHandler } from './errorHandler.js';
 import { ProblemError, quoteValue } from './problem.js';
@@ -17,6 +23,12 @@ const MAX_BODY_SIZE = '32kb';
 function createRoutes(context: Context, settings: ApiSettings): Route[] {
   return [
     ...createCatalogRoutes(context, settings.PUBLIC_BASE_URL),
+    ...createSearchRoutes(context, settings.PUBLIC_BASE_URL),
+    ...createCouponRoutes(context),
+    ...createDeviceRoutes(context),
+    ...createWatchRoutes(context, settings.PUBLIC_BASE_URL),
+    ...createInboxRoutes(context),
+    ...createEventRoutes(context),
     ...createHealthRoutes(context),
   ];
 }

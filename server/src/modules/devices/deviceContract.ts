@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { defineOperation } from '../../http/operation.js';
 import { deviceIdSchema } from '../../http/route.js';
 
-export const PUSH_PLATFORMS = ['ios', 'android'] as const;
+const PUSH_PLATFORMS = ['ios', 'android'] as const;
+export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
 
 const deviceRegistrationSchema = z
   .object({

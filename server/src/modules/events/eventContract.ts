@@ -23,6 +23,8 @@ const usageEventSchema = z
   ])
   .meta({ id: 'UsageEvent' });
 
+export type UsageEvent = z.infer<typeof usageEventSchema>;
+
 export const eventOperations = {
   recordEvents: defineOperation({
     operationId: 'recordEvents',

@@ -3,6 +3,7 @@ import type { Transaction } from '../../db/client.js';
 import { imports, type Store } from '../../db/schema/stores.js';
 import { unwrapQueryError } from '../../lib/logger.js';
 import { toNoonInstant, type MarketDate } from '../../lib/marketDate.js';
+import { createPriceAlerts } from '../alerts/priceAlerts.js';
 import type { FeedItem, RowSource } from '../feeds/rowTypes.js';
 import { getStore, lockStore } from '../stores/storeLookup.js';
 import { applyFeed, type FeedResult } from './applyFeed.js';
@@ -62,7 +63,7 @@ async function runImport(
   const run = { context, transaction, storeId, date, observedAt };
   const rows = await options.openRows({ store, observedAt, signal });
   const feedResult = await applyFeed(run, rows, { isForced, signal });
-  const result = { ...feedResult, alertCount: 0 };
+  const result = { ...feedResult, alertCount: await createPriceAlerts(run) };
   signal.throwIfAborted();
 
   if (options.isDryRun) throw new DryRunRollback(result);

@@ -13,6 +13,7 @@ import {
   type ProductRevision,
   type TrackedProduct,
 } from '../pricing/trackedProducts.js';
+import { indexTitles, type ProductTitle } from '../search/searchIndex.js';
 import type { FingerprintedItem, ImportRun } from './importRun.js';
 import { shouldDeferPrice } from './outliers.js';
 import { isSameProduct } from './productIdentity.js';
@@ -31,10 +32,15 @@ async function insertProducts(run: ImportRun, items: FingerprintedItem[]): Promi
     const summary = summarizePrices(listing, history, today);
     return { ...item, ...summary, storeId, firstSeenAt: observedAt, updatedAt: observedAt };
   });
-  await run.transaction.execute(sql`
-    with inserted as (${buildBulkInsert(products, rows)} returning id, current_price, in_stock)
-    insert into ${priceIntervals} (product_id, price, start_date, end_date)
-    select id, current_price, ${date}, ${date} from inserted where in_stock`);
+  const inserted = await run.transaction.execute<ProductTitle>(sql`
+    with inserted as (
+      ${buildBulkInsert(products, rows)} returning id, title, current_price, in_stock
+    ), intervals as (
+      insert into ${priceIntervals} (product_id, price, start_date, end_date)
+      select id, current_price, ${date}, ${date} from inserted where in_stock
+    )
+    select id, title from inserted`);
+  await indexTitles(run.transaction, storeId, inserted.rows);
 }
 
 function reviseProduct(
@@ -56,6 +62,12 @@ function reviseProduct(
   if (!item.inStock) return { stored, changes };
   const history = setPoint(stored.history, { date: run.date, price });
   return { stored, changes: { ...changes, advertisedPrice }, history };
+}
+
+function listChangedTitles(revisions: ProductRevision[]): ProductTitle[] {
+  return revisions.flatMap(({ stored: { product }, changes: { title = product.title } = {} }) =>
+    title === product.title ? [] : [{ id: product.id, title }],
+  );
 }
 
 /** Inserts, revises or defers each item, and returns the count of deferred ones. */
@@ -94,6 +106,7 @@ export async function saveChangedProducts(
   }
 
   await saveRevisions(run.context, run.transaction, revisions);
+  await indexTitles(run.transaction, run.storeId, listChangedTitles(revisions));
   await insertProducts(run, newItems);
   return deferredCount;
 }

@@ -94,6 +94,18 @@ export const THEME_COLORS: Record<ColorScheme, ThemeColors> = {
   dark: darkColors,
 };
 
+/** The tile behind a product's picture, in both themes. */
+export const CATEGORY_TINTS = {
+  electronics: '#EEF0FF',
+  mobile_phones: '#E6F5FE',
+  fashion: '#F7EEFF',
+  kitchen: '#FFF3E5',
+  beauty: '#FFEEF5',
+  kids: '#FFF8DF',
+  sports: '#E7F8EF',
+  home: '#F5F1EA',
+} as const;
+
 /** The text colour and its tint for each meaning of a label, banner or icon tile. */
 export const TONE_COLORS = {
   neutral: { foreground: 'textSecondary', background: 'surface' },

@@ -1,11 +1,12 @@
 import { type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { type IconName } from '@/components/common/Icon';
-import { SPACING } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/layout';
 import { FILTER_STRINGS } from '@/constants/strings/deals';
 import { useCategories } from '@/hooks/useCategories';
+import { createThemedStyles } from '@/hooks/useTheme';
 import { type CategoryId } from '@/lib/api/types';
 
 const CATEGORY_ICONS: Record<CategoryId, IconName> = {
@@ -19,6 +20,8 @@ const CATEGORY_ICONS: Record<CategoryId, IconName> = {
   home: 'bed-outline',
 };
 
+const PLACEHOLDER_WIDTHS = [104, 84, 76, 88];
+
 interface CategoryChipsProps {
   /** Null selects all categories. */
   value: CategoryId | null;
@@ -27,7 +30,8 @@ interface CategoryChipsProps {
 
 /** For the children of a ScreenHeader. */
 export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactElement {
-  const categories = useCategories().data?.items ?? [];
+  const styles = useStyles();
+  const { data: categoryList, isLoading } = useCategories();
 
   return (
     <ScrollView
@@ -47,7 +51,11 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactEle
         isSelected={value === null}
         onPress={() => onChange(null)}
       />
-      {categories.map(({ id, nameAr }) => (
+      {isLoading &&
+        PLACEHOLDER_WIDTHS.map((width) => (
+          <View key={width} style={[styles.placeholder, { width }]} />
+        ))}
+      {categoryList?.items.map(({ id, nameAr }) => (
         <Chip
           key={id}
           role="radio"
@@ -62,8 +70,9 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactEle
   );
 }
 
-// A hit slop does not reach past its parent, so the row is padded and the margin cancels that.
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  // A hit slop does not reach past its parent, so the row is padded and the margin cancels that.
   scrollView: { flexGrow: 0, marginVertical: -SPACING.xs },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-});
+  placeholder: { borderRadius: RADIUS.pill, backgroundColor: colors.headerControl },
+}));

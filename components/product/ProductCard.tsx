@@ -41,7 +41,12 @@ export const ProductCard = memo(function ProductCard({
         style={styles.content}
       >
         <View style={{ width: imageSize, minHeight: imageSize }}>
-          <ProductImage url={product.imageUrls[0]} size={imageSize} style={styles.image} />
+          <ProductImage
+            url={product.imageUrls[0]}
+            categoryId={product.categoryId}
+            size={imageSize}
+            style={[styles.image, product.discountPct > 0 && styles.imageUnderLabel]}
+          />
           <View style={styles.discount}>
             <DiscountLabel product={product} />
           </View>
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
   card: { padding: 0 },
   content: { flexDirection: 'row', gap: SPACING.md, padding: CARD_PADDING },
   image: { position: 'absolute', height: '100%' },
+  imageUnderLabel: { paddingTop: 28 },
   discount: { flexDirection: 'row', padding: SPACING.xs },
   details: { flex: 1, gap: SPACING.xxs },
   names: { flexGrow: 1, paddingEnd: WATCH_BUTTON_CLEARANCE },

@@ -25,7 +25,7 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
         keyboardShouldPersistTaps="handled"
         refreshControl={<PullToRefresh onRefresh={refreshProduct} />}
       >
-        <ProductGallery imageUrls={product.imageUrls} />
+        <ProductGallery product={product} />
         <View style={styles.sections}>
           <ProductSummaryCard product={product} latestPoint={chart?.latestPoint} />
           <LowestPriceCard product={product} chart={chart} />

@@ -2,23 +2,32 @@ import { type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { ProductImage } from '@/components/common/ProductImage';
+import { CATEGORY_TINTS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { PRODUCT_STRINGS } from '@/constants/strings/product';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { type Product } from '@/lib/api/types';
 import { formatInteger } from '@/lib/format/numbers';
 
 const IMAGE_HEIGHT = 168;
 /** How far the first card under the gallery covers it. */
 export const GALLERY_OVERLAP = 20;
 
-export function ProductGallery({ imageUrls }: { imageUrls: string[] }): ReactElement {
+export function ProductGallery({ product }: { product: Product }): ReactElement {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const { imageUrls, categoryId } = product;
+  const galleryStyle = [styles.gallery, { backgroundColor: CATEGORY_TINTS[categoryId] }];
 
   if (imageUrls.length <= 1) {
     return (
-      <View style={styles.gallery}>
-        <ProductImage url={imageUrls[0]} size={IMAGE_HEIGHT} style={{ width }} />
+      <View style={galleryStyle}>
+        <ProductImage
+          url={imageUrls[0]}
+          categoryId={categoryId}
+          size={IMAGE_HEIGHT}
+          style={{ width }}
+        />
       </View>
     );
   }
@@ -26,7 +35,7 @@ export function ProductGallery({ imageUrls }: { imageUrls: string[] }): ReactEle
   // Each page draws its own position, so nothing depends on the scroll offset, whose origin in RTL
   // differs between platforms.
   return (
-    <View style={styles.gallery}>
+    <View style={galleryStyle}>
       <ScrollView horizontal pagingEnabled showsHorizontalScrollIndicator={false}>
         {imageUrls.map((url, pageIndex) => (
           <View
@@ -38,7 +47,7 @@ export function ProductGallery({ imageUrls }: { imageUrls: string[] }): ReactEle
               formatInteger(imageUrls.length),
             )}
           >
-            <ProductImage url={url} size={IMAGE_HEIGHT} style={{ width }} />
+            <ProductImage url={url} categoryId={categoryId} size={IMAGE_HEIGHT} style={{ width }} />
             <View style={styles.dots}>
               {imageUrls.map((_, dotIndex) => (
                 <View
@@ -55,7 +64,7 @@ export function ProductGallery({ imageUrls }: { imageUrls: string[] }): ReactEle
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  gallery: { paddingBottom: GALLERY_OVERLAP, backgroundColor: colors.imageTile },
+  gallery: { paddingBottom: GALLERY_OVERLAP },
   dots: {
     flexDirection: 'row',
     justifyContent: 'center',

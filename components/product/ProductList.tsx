@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { SPACING } from '@/constants/layout';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useNextPageRequest } from '@/hooks/useNextPageRequest';
 import { type ProductPagesResult } from '@/hooks/useProductPages';
 import { type Product } from '@/lib/api/types';
 
@@ -38,18 +39,12 @@ export function ProductList({
   const isOffline = useIsOffline();
   const listRef = useRef<FlashListRef<Product>>(null);
   const products = query.data ?? [];
+  const requestNextPage = useNextPageRequest(query);
 
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
-
-  function loadNextPage(): void {
-    // After a failed page the footer offers a retry; loading here would repeat it on every scroll.
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
-  }
 
   function renderPlaceholder(): ReactElement {
     if (query.isLoading) return <ProductListSkeleton cardCount={SKELETON_CARD_COUNT} />;
@@ -66,7 +61,7 @@ export function ProductList({
       ListHeaderComponent={header}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={products.length > 0 ? <ProductListFooter query={query} /> : null}
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={1.5}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       // Otherwise the list follows its first visible card when a refresh or a new sort moves it.

@@ -8,7 +8,7 @@ export const COMMON_STRINGS = {
   loading: 'جارٍ التحميل',
   offlineBanner: 'لا يوجد اتصال، نعرض البيانات المحفوظة',
   offlineTitle: 'لا يوجد اتصال',
-  offlineMessage: 'تحقّق من اتصالك بالإنترنت، ثم أعد المحاولة.',
+  offlineMessage: 'تعذّر الوصول إلى لقطة. تحقّق من اتصالك بالإنترنت، ثم أعد المحاولة.',
   errorTitle: 'تعذّر التحميل',
   errorMessage: 'حدث خلل من جهتنا. أعد المحاولة بعد قليل.',
 } as const;

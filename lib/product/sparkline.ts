@@ -3,6 +3,9 @@ import { curveStepAfter, line } from 'd3-shape';
 
 import { type Product } from '@/lib/api/types';
 
+// Without a tail, a price that changed today would have no width.
+const TAIL_WIDTH = 6;
+
 interface SparklineFrame {
   width: number;
   height: number;
@@ -25,9 +28,9 @@ export function computeSparkline(
   if (!firstStep || !lastStep || firstStep.daysAgo === 0) return null;
 
   const prices = steps.map((step) => step.price);
-  const scaleX = scaleLinear([firstStep.daysAgo, 0], [inset, width - inset]);
+  const scaleX = scaleLinear([firstStep.daysAgo, 0], [inset, width - inset - TAIL_WIDTH]);
   const scaleY = scaleLinear([Math.min(...prices), Math.max(...prices)], [height - inset, inset]);
-  const endPoint = { x: scaleX(0), y: scaleY(lastStep.price) };
+  const endPoint = { x: width - inset, y: scaleY(lastStep.price) };
   const path = line().curve(curveStepAfter)([
     ...steps.map((step): [number, number] => [scaleX(step.daysAgo), scaleY(step.price)]),
     [endPoint.x, endPoint.y],

@@ -1,6 +1,7 @@
 import { isConnectionError, isMissingTableError } from '../db/errors.js';
 import { OperatorError } from './errors.js';
 import { unwrapQueryError } from './logger.js';
+import { escapeControlCharacters } from './terminalText.js';
 
 export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
   return new Promise((resolve) => {
@@ -12,7 +13,7 @@ export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
 export function describeFailure(failure: unknown): string {
   const error = unwrapQueryError(failure);
   if (!(error instanceof Error)) return String(error);
-  if (error instanceof OperatorError) return error.message;
+  if (error instanceof OperatorError) return escapeControlCharacters(error.message);
   if (isMissingTableError(error)) return 'The database is not migrated; run "npm run migrate"';
   if (isConnectionError(error))
     return `PostgreSQL at DATABASE_URL is unreachable: ${error.message}`;

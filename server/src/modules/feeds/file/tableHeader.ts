@@ -29,7 +29,7 @@ export function findHeader<Field extends string>(
   market: Market,
 ): Header<Field> {
   const lines = text.split(/\r\n?|\n/, MAX_HEADER_LINE_NUMBER);
-  let closest = { line: lines[0] ?? '', missingFields: format.requiredFields };
+  let closest = { line: '', missingFields: format.requiredFields };
   for (const [lineIndex, line] of lines.entries()) {
     for (const delimiter of DELIMITERS.filter((candidate) => line.includes(candidate))) {
       const [cells = []] = splitRecords(`${line}\n`, delimiter).records;
@@ -42,8 +42,9 @@ export function findHeader<Field extends string>(
       if (missingFields.length < closest.missingFields.length) closest = { line, missingFields };
     }
   }
+  // Text without any known column is not quoted: a server's error page can repeat the API key.
+  const subject = closest.line === '' ? 'The file' : `The header ${quoteValue(closest.line)}`;
   throw new OperatorError(
-    `The header row ${quoteValue(closest.line)} has no column for ` +
-      `${closest.missingFields.join(', ')}. ${describeUnknownText(text)}`,
+    `${subject} has no column for ${closest.missingFields.join(', ')}. ${describeUnknownText(text)}`,
   );
 }

@@ -1,8 +1,9 @@
+import { splitNormalizedWords } from '../../../lib/arabicText.js';
 import type { CategoryId } from '../../catalog/categories.js';
 import { CATEGORY_WORDS } from './categoryWords.js';
 import { memoizeParser } from './memoize.js';
 import { TAXONOMY_ID_RANGES } from './taxonomyIds.js';
-import { normalizeSymbols, toLookupKey, toLookupWords } from './text.js';
+import { normalizeSymbols, toLookupKey } from './text.js';
 
 /** Branches of Google's product taxonomy. The longest matching path wins. */
 const TAXONOMY_BRANCHES: [path: string, CategoryId][] = [
@@ -57,7 +58,9 @@ export const findTaxonomyCategory = memoizeParser((text): CategoryId | null => {
 });
 
 function toPhrase(text: string): string {
-  const words = toLookupWords(text).map((word) => word.replace(/^(?:[وب]?ال|لل)(?=...)/, ''));
+  const words = splitNormalizedWords(text).map((word) =>
+    word.replace(/^(?:[وب]?ال|لل)(?=...)/, ''),
+  );
   return ` ${words.join(' ')} `;
 }
 

@@ -1,7 +1,7 @@
+import { normalizeText } from '../../../lib/arabicText.js';
 import type { Market } from '../../../lib/market.js';
 import { InvalidValueError, quoteValue } from './invalidValue.js';
 import { memoizeParser } from './memoize.js';
-import { toLookupKey } from './text.js';
 
 const RIYAL = ['ريال', 'ريالات', 'riyal', 'riyals', 'rial', 'rials'];
 const DIRHAM = ['درهم', 'دراهم', 'dirham', 'dirhams', 'dh', 'dhs'];
@@ -30,6 +30,10 @@ const CURRENCY_SPELLINGS: Record<string, string[]> = {
 
 const ISO_CODES = Intl.supportedValuesOf('currency');
 
+function toCurrencyKey(text: string): string {
+  return normalizeText(text).replace(/[. ]/g, '');
+}
+
 /** Returns the ISO codes that `text` can stand for: several for a word such as ريال. */
 const findCurrencyCodes = memoizeParser((text) => {
   const key = toCurrencyKey(text);
@@ -37,11 +41,6 @@ const findCurrencyCodes = memoizeParser((text) => {
     [code, ...(CURRENCY_SPELLINGS[code] ?? [])].some((spelling) => toCurrencyKey(spelling) === key),
   );
 });
-
-// The Saudi riyal sign is newer than Node 20's Unicode tables, so it has no lookup key.
-function toCurrencyKey(text: string): string {
-  return toLookupKey(text) || text;
-}
 
 export function isMarketCurrency(text: string, market: Market): boolean {
   return text === market.currency || findCurrencyCodes(text).includes(market.currency);

@@ -2,6 +2,7 @@ import { stripVTControlCharacters } from 'node:util';
 
 import { decodeHTMLStrict } from 'entities/decode';
 
+import { splitNormalizedWords, toAsciiDigits } from '../../../lib/arabicText.js';
 import { MAX_ID_LENGTH, MAX_TEXT_LENGTH } from '../limits.js';
 import { InvalidValueError } from './invalidValue.js';
 
@@ -9,7 +10,6 @@ import { InvalidValueError } from './invalidValue.js';
 export const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const NON_ASCII = /[^ -~]/;
-const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
 const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cf}]/gu;
 const BIDI_CONTROLS = /\p{Bidi_Control}/gu;
 const IRREGULAR_SPACING = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu;
@@ -20,30 +20,12 @@ const NEEDS_CLEANING = /[^ -%'-;=-~،ء-ي]| {2}/;
 /** Maps digits of any script and width to ASCII, and removes invisible characters. */
 export function normalizeSymbols(text: string): string {
   if (!NON_ASCII.test(text)) return text;
-  return (
-    text
-      .normalize('NFKC')
-      .replace(INVISIBLE_CHARACTERS, '')
-      // Both ranges of Arabic digits start at a multiple of 16.
-      .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-      .trim()
-  );
-}
-
-/** Returns the words of `text` in lower case, without diacritics or variant Arabic letters. */
-export function toLookupWords(text: string): string[] {
-  const foldedText = normalizeSymbols(text)
-    .normalize('NFD')
-    .replace(/[\p{M}ـ]/gu, '')
-    .replaceAll('ة', 'ه')
-    .replace(/[ىی]/g, 'ي')
-    .toLowerCase();
-  return foldedText.match(/[\p{L}\p{N}\p{Sc}]+/gu) ?? [];
+  return toAsciiDigits(text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '')).trim();
 }
 
 /** Returns one key for all spellings of a name: `Sale Price`, `sale_price`, `salePrice`. */
 export function toLookupKey(text: string): string {
-  return toLookupWords(text).join('');
+  return splitNormalizedWords(text).join('');
 }
 
 function assertStorable(text: string, maxLength: number): void {
@@ -93,7 +75,7 @@ export function parseId(text: string): string {
       'was rounded by a spreadsheet; format the column as text',
     );
   }
-  // V8 keeps a substring's whole parent alive, and an import holds every id until it ends.
+  // A copy, because V8 keeps a substring's whole chunk alive while a rejection holds the id.
   return Buffer.from(id).toString();
 }
 

@@ -10,7 +10,6 @@ import { deleteWatch, fetchWatches, putWatch } from './watchApi';
 import type { StoredWatches, WatchChange, WatchRepository } from './watchRepository';
 
 export interface WatchlistState extends StoredWatches {
-  isLoaded: boolean;
   /** What the shopper sees, by product id: the mirror with the queue applied. */
   watches: Record<string, Watch>;
 }
@@ -38,11 +37,7 @@ const NO_WATCHES: StoredWatches = { mirror: [], queue: [] };
 
 export function createWatchlist(dependencies: WatchlistDependencies): Watchlist {
   const { api, device, repository, onRevert } = dependencies;
-  const store = createStore<WatchlistState>(() => ({
-    ...NO_WATCHES,
-    isLoaded: false,
-    watches: {},
-  }));
+  const store = createStore<WatchlistState>(() => ({ ...NO_WATCHES, watches: {} }));
 
   function updateStore(update: Partial<StoredWatches>): void {
     store.setState((state) => {
@@ -53,7 +48,7 @@ export function createWatchlist(dependencies: WatchlistDependencies): Watchlist 
         state.watches,
         Object.fromEntries(entries) as typeof state.watches,
       );
-      return { mirror, queue, watches, isLoaded: true };
+      return { mirror, queue, watches };
     });
   }
 

@@ -23,7 +23,7 @@ const PROBLEM_STATUSES: Partial<Record<ProblemCode, number>> = {
 };
 
 /** `no_network` drops the request. `lost_response` applies it, then drops the connection. */
-type Failure = ProblemCode | 'no_network' | 'lost_response';
+type Failure = ProblemCode | 'no_network' | 'lost_response' | 'captive_portal';
 type Target = OperationId | 'all';
 
 export interface StubServer {
@@ -72,6 +72,7 @@ export async function startStubServer(initialData: Partial<StubData> = {}): Prom
 
     const failure = failures.get(operationId) ?? failures.get('all');
     if (failure === 'no_network') return void response.destroy();
+    if (failure === 'captive_portal') return void response.end('<h1>Sign in to Wi-Fi</h1>');
     if (failure && failure !== 'lost_response') throw new StubProblem(failure);
 
     const body = STUB_ROUTES[operationId][1](data, request);

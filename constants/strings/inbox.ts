@@ -3,7 +3,6 @@ import type { PluralForms } from './pluralForms';
 export const INBOX_STRINGS = {
   androidChannelName: 'تنبيهات الأسعار والعروض',
   markAllRead: 'قراءة الكل',
-  markAllReadLabel: 'تعليم الكل كمقروء',
   unread: 'غير مقروء',
   today: 'اليوم',
   yesterday: 'أمس',
@@ -14,7 +13,6 @@ export const INBOX_STRINGS = {
   emptySubtitle: 'تنبيهات الأسعار والعروض',
   emptyTitle: 'لا إشعارات بعد',
   emptyMessage: 'تابع منتجًا لننبّهك حين ينخفض سعره، وستجد هنا كل تنبيه وعرض فاتك.',
-  browseDeals: 'تصفّح العروض',
 } as const;
 
 export const UNREAD_COUNT_FORMS: PluralForms = {

@@ -24,7 +24,7 @@ export const RADAR_STRINGS = {
   enableAlerts: 'تفعيل التنبيهات',
   priceAtWatch: (price: string): string => `عند المتابعة: ${price}`,
   target: (price: string): string => `الهدف ${price}`,
-  targetReached: 'بلغ هدفك',
+  targetReached: (price: string): string => `بلغ هدفك ${price}`,
   unchanged: 'بلا تغيير',
   under: (percent: string): string => `أقل من ${percent}`,
   fell: (percent: string): string => `انخفض ${percent}`,
@@ -32,7 +32,6 @@ export const RADAR_STRINGS = {
   notifyRise: 'تنبيه عند الارتفاع',
   unavailable: 'لم يعد متاحًا',
   unavailableHint: 'نواصل متابعته إن عاد إلى المتجر',
-  outOfStock: 'نفد من المخزون',
   queued: 'بانتظار الاتصال',
   remove: 'إزالة',
 } as const;

@@ -1,6 +1,7 @@
 import { type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { PriceHistoryCard } from '@/components/chart/PriceHistoryCard';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { SPACING } from '@/constants/layout';
@@ -28,6 +29,7 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
         <ProductGallery product={product} />
         <View style={styles.sections}>
           <ProductSummaryCard product={product} latestPoint={chart?.latestPoint} />
+          <PriceHistoryCard product={product} />
           <LowestPriceCard product={product} chart={chart} />
         </View>
       </ScrollView>

@@ -1,5 +1,11 @@
-import { addDays, countDaysBetween, type MarketDate } from '../../src/lib/marketDate.js';
-import type { AcceptedRow, FeedItem, HistoryItem } from '../../src/modules/feeds/rowTypes.js';
+import { addDays, countDaysBetween, toInstant, type MarketDate } from '../../src/lib/marketDate.js';
+import type {
+  AcceptedRow,
+  CouponItem,
+  FeedItem,
+  HistoryItem,
+} from '../../src/modules/feeds/rowTypes.js';
+import { DEMO_COUPONS } from './content/coupons.js';
 import type { Listing } from './listings.js';
 import { listOffers } from './offers.js';
 import { createRandom } from './random.js';
@@ -73,4 +79,13 @@ export function* generateHistoryRows(
       yield { rowNumber: ++rowNumber, item: { externalId, date, price, inStock } };
     }
   }
+}
+
+export function buildCouponRows(today: MarketDate, timeZone: string): AcceptedRow<CouponItem>[] {
+  return DEMO_COUPONS.map(([storeId, code, firstDay, lastDay, descriptionAr], index) => {
+    const startsAt = toInstant(addDays(today, firstDay), '00:00', timeZone);
+    const expiresAt =
+      lastDay === null ? null : toInstant(addDays(today, lastDay), '23:59:59.999', timeZone);
+    return { rowNumber: index + 1, item: { storeId, code, descriptionAr, startsAt, expiresAt } };
+  });
 }

@@ -6,10 +6,12 @@ import { products } from '../../src/db/schema/products.js';
 import { stores } from '../../src/db/schema/stores.js';
 import { groupBy } from '../../src/lib/groupBy.js';
 import type { MarketDate } from '../../src/lib/marketDate.js';
+import { announceNewCoupons, createDailyBroadcasts } from '../../src/modules/alerts/broadcasts.js';
+import { saveCoupons } from '../../src/modules/coupons/saveCoupons.js';
 import { importFeed } from '../../src/modules/imports/importFeed.js';
 import { importHistory } from '../../src/modules/imports/importHistory.js';
 import { DEMO_STORES } from './content/stores.js';
-import { buildFeedRows, generateHistoryRows } from './feeds.js';
+import { buildCouponRows, buildFeedRows, generateHistoryRows } from './feeds.js';
 import { listListings, type Listing } from './listings.js';
 
 const DEMO_CURRENCY = 'SAR';
@@ -71,23 +73,30 @@ async function importInterleavedFeeds(
   await setProductIdSequence(database, await getNextProductId(database), 1);
 }
 
-/** Loads the demo catalog, or the days that it lacks. Returns false when it was already current. */
-export async function seedDemoCatalog(liveContext: Context): Promise<boolean> {
+/** Loads the demo catalog, or the days that it lacks. */
+export async function seedDemoCatalog(
+  liveContext: Context,
+  listings = listListings(),
+): Promise<void> {
   const now = liveContext.clock.getNow();
   const context = { ...liveContext, clock: { getNow: () => now } };
   const { database } = context;
   const today = getToday(context);
   const lastLoadedDate = await getLastLoadedDate(database);
-  if (lastLoadedDate !== null && lastLoadedDate >= today) return false;
+  if (lastLoadedDate !== null && lastLoadedDate >= today) return;
 
   await database.insert(stores).values(DEMO_STORES).onConflictDoNothing();
-  const listingsByStore = groupBy(listListings(), ({ storeId }) => storeId);
+  const listingsByStore = groupBy(listings, ({ storeId }) => storeId);
   await importInterleavedFeeds(context, listingsByStore);
   await Promise.all(
-    [...listingsByStore].map(([storeId, listings]) =>
-      importHistory(context, storeId, generateHistoryRows(listings, today, lastLoadedDate)),
+    [...listingsByStore].map(([storeId, storeListings]) =>
+      importHistory(context, storeId, generateHistoryRows(storeListings, today, lastLoadedDate)),
     ),
   );
+  await saveCoupons(context, buildCouponRows(today, context.market.timeZone));
+  await announceNewCoupons(context);
+  await createDailyBroadcasts(context);
+  // Until autovacuum runs, the planner would work from the statistics of empty tables.
+  await database.execute(sql`analyze`);
   await database.execute(sql`insert into demo_loads values (${today})`);
-  return true;
 }

@@ -11,7 +11,7 @@ export const ELECTRONICS: CategoryContent = {
     },
     {
       name: 'لابتوب نحيف',
-      pictures: ['💻'],
+      pictures: ['laptop'],
       features: [
         'بشاشة 14 بوصة ولوحة مفاتيح عربية',
         'بشاشة 15.6 بوصة وقارئ بصمة',

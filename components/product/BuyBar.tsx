@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { WatchButton } from '@/components/watchlist/WatchButton';
 import { SPACING } from '@/constants/layout';
 import { PRODUCT_STRINGS } from '@/constants/strings/product';
 import { useBuyProduct } from '@/hooks/useBuyProduct';
@@ -30,6 +31,7 @@ export function BuyBar({ product }: { product: Product }): ReactElement {
           onPress={buyProduct}
           style={styles.buyButton}
         />
+        <WatchButton product={product} variant="bar" />
       </View>
     </View>
   );

@@ -4,6 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { PriceHistoryCard } from '@/components/chart/PriceHistoryCard';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
+import { StoreCouponsCard } from '@/components/coupons/StoreCouponsCard';
+import { OtherStoresCard } from '@/components/offers/OtherStoresCard';
+import { WatchSettingsCard } from '@/components/watchlist/WatchSettingsCard';
 import { SPACING } from '@/constants/layout';
 import { usePriceChart } from '@/hooks/usePriceChart';
 import { useRefreshProduct } from '@/hooks/useRefreshProduct';
@@ -31,6 +34,9 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
           <ProductSummaryCard product={product} latestPoint={chart?.latestPoint} />
           <PriceHistoryCard product={product} />
           <LowestPriceCard product={product} chart={chart} />
+          <WatchSettingsCard product={product} />
+          <OtherStoresCard product={product} />
+          <StoreCouponsCard storeId={product.storeId} />
         </View>
       </ScrollView>
       <BuyBar product={product} />

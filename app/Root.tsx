@@ -12,6 +12,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { type AppServices } from '@/services/appServices';
 
 import { RootNavigator } from './navigation/RootNavigator';
+import { RootErrorBoundary } from './RootErrorBoundary';
 import { ServicesProvider } from './ServicesProvider';
 
 // The splash stays until the first frame can be drawn in the right font and theme.
@@ -38,7 +39,9 @@ export function Root({ services }: { services: AppServices }): ReactElement | nu
         {/* Every screen has a navy header, in both themes. */}
         <StatusBar style="light" />
         <ServicesProvider services={services}>
-          <RootNavigator />
+          <RootErrorBoundary>
+            <RootNavigator />
+          </RootErrorBoundary>
         </ServicesProvider>
         <ToastHost />
       </SafeAreaProvider>

@@ -4,9 +4,12 @@ import * as SQLite from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { type AppServices, createAppServices } from '@/services/appServices';
+import { disabledCrashReporter } from '@/services/crashReporter';
+import { openShareSheet } from '@/services/shareSheet';
 
 import { FakePushService } from './FakePushService';
 import { connectPushRelay } from './pushRelay';
+import { showSharedText } from './showSharedText';
 
 const DEV_API_PORT = 3000;
 
@@ -23,6 +26,9 @@ export function createDevServices(): AppServices {
     push,
     // A browser has no system settings, so the preview acts as if the shopper allowed alerts there.
     openSystemSettings: Platform.OS === 'web' ? () => push.setPermission('granted') : openSettings,
+    shareText: Platform.OS === 'web' ? showSharedText : openShareSheet,
+    crashReporter: disabledCrashReporter,
+    supportUrl: process.env.EXPO_PUBLIC_SUPPORT_URL ?? 'mailto:support@laqta.example',
   });
 }
 

@@ -3,11 +3,13 @@ import type { QueryClient } from '@tanstack/react-query';
 import { type ApiClient, createApiClient } from '@/lib/api/client';
 import { createDatabase, type SqliteDriver } from '@/lib/database/database';
 
+import type { CrashReporter } from './crashReporter';
 import { createDevice, type Device } from './device';
 import { createInboxRepository, type InboxRepository } from './inboxRepository';
 import type { PushService } from './pushService';
 import { createQueryClient } from './queryClient';
 import { createQueryPersister, type QueryPersister } from './queryPersister';
+import { createUsageEvents, type UsageEvents } from './usageEvents';
 import { showRevertToast } from './watchActions';
 import { createWatchlist, type Watchlist } from './watchlist';
 import { createWatchRepository } from './watchRepository';
@@ -18,6 +20,10 @@ export interface Environment {
   sqlite: SqliteDriver;
   push: PushService;
   openSystemSettings: () => Promise<void>;
+  shareText: (message: string) => Promise<void>;
+  crashReporter: CrashReporter;
+  /** An https or mailto address. Without it, Settings has no support row. */
+  supportUrl?: string;
 }
 
 export interface AppServices extends Environment {
@@ -28,6 +34,7 @@ export interface AppServices extends Environment {
   device: Device;
   watchlist: Watchlist;
   inbox: InboxRepository;
+  usageEvents: UsageEvents;
 }
 
 export function createAppServices(environment: Environment): AppServices {
@@ -55,5 +62,6 @@ export function createAppServices(environment: Environment): AppServices {
     device,
     watchlist,
     inbox,
+    usageEvents: createUsageEvents(api),
   };
 }

@@ -27,6 +27,8 @@ export function createTestServices(
     sqlite: createSqlJsDriver(),
     push,
     openSystemSettings: jest.fn(() => Promise.resolve()),
+    shareText: jest.fn(() => Promise.resolve()),
+    crashReporter: { recordError: jest.fn() },
     ...overrides,
   });
 

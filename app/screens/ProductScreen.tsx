@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { StateView } from '@/components/common/StateView';
 import { ProductDetail } from '@/components/product/ProductDetail';
 import { ProductDetailSkeleton } from '@/components/product/ProductDetailSkeleton';
+import { ShareButton } from '@/components/share/ShareButton';
 import { SCREEN_TITLES } from '@/constants/strings/common';
 import { PRODUCT_STRINGS } from '@/constants/strings/product';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -40,7 +41,11 @@ export function ProductScreen({ route, navigation }: ProductScreenProps): ReactE
 
   return (
     <Screen>
-      <ScreenHeader title={SCREEN_TITLES.product} onBack={() => navigation.goBack()} />
+      <ScreenHeader
+        title={SCREEN_TITLES.product}
+        onBack={() => navigation.goBack()}
+        action={product && !isUnavailable && <ShareButton product={product} />}
+      />
       {renderContent()}
     </Screen>
   );

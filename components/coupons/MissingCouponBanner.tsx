@@ -1,0 +1,48 @@
+import { type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/common/Banner';
+import { SPACING } from '@/constants/layout';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { COUPON_STRINGS } from '@/constants/strings/coupons';
+import { useMissingCoupon } from '@/hooks/useMissingCoupon';
+import { type Coupon } from '@/lib/api/types';
+
+interface MissingCouponBannerProps {
+  couponId: string;
+  listedCoupons: Coupon[];
+}
+
+/** Says why the coupon of an opened notification is not listed. Renders nothing when it is. */
+export function MissingCouponBanner({
+  couponId,
+  listedCoupons,
+}: MissingCouponBannerProps): ReactElement | null {
+  const { reason, retry } = useMissingCoupon(couponId, listedCoupons);
+
+  switch (reason) {
+    case null:
+      return null;
+    case 'expired':
+      return (
+        <Banner
+          icon="time-outline"
+          message={COUPON_STRINGS.requestedExpired}
+          style={styles.banner}
+        />
+      );
+    case 'fetch_failed':
+      return (
+        <Banner
+          icon="alert-circle-outline"
+          message={COUPON_STRINGS.requestedFailed}
+          action={{ label: COMMON_STRINGS.retry, onPress: retry }}
+          style={styles.banner}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
+});

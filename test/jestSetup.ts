@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -33,3 +35,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+// Screen tests make real HTTP requests, which can outlast the default timeouts on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
+jest.setTimeout(60_000);
+
+// react-query notifies components from a timer, outside any `act` call of the test.
+notifyManager.setNotifyFunction((notify) => act(notify));

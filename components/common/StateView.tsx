@@ -34,6 +34,6 @@ export function StateView({ icon, title, message, action }: StateViewProps): Rea
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
   title: { marginTop: SPACING.lg },
-  message: { maxWidth: 320, marginTop: SPACING.xs },
+  message: { maxWidth: 280, marginTop: SPACING.xs },
   action: { minWidth: 160, marginTop: SPACING.lg },
 });

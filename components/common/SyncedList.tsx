@@ -40,12 +40,16 @@ export function SyncedList<Item>({
 
   const refreshControl = <PullToRefresh onRefresh={refetch} />;
 
+  function renderPlaceholder(): ReactElement {
+    if (sync.isPending) return skeleton;
+    if (!sync.isLoadingError) return emptyState;
+    return <ErrorState isOffline={isOffline} onRetry={() => void refetch()} />;
+  }
+
   if (items.length === 0) {
     return (
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.placeholder}>
-        {sync.isPending && skeleton}
-        {sync.isError && <ErrorState isOffline={isOffline} onRetry={() => void refetch()} />}
-        {sync.isSuccess && emptyState}
+        {renderPlaceholder()}
       </ScrollView>
     );
   }

@@ -48,8 +48,15 @@ export function ProductList({
 
   function renderPlaceholder(): ReactElement {
     if (query.isLoading) return <ProductListSkeleton cardCount={SKELETON_CARD_COUNT} />;
-    if (query.data) return emptyState;
-    return <ErrorState isOffline={isOffline} onRetry={() => void onRefresh()} />;
+    return (
+      <View style={styles.state}>
+        {query.data ? (
+          emptyState
+        ) : (
+          <ErrorState isOffline={isOffline} onRetry={() => void onRefresh()} />
+        )}
+      </View>
+    );
   }
 
   return (
@@ -87,5 +94,6 @@ function renderProduct({ item }: ListRenderItemInfo<Product>): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.md },
+  state: { paddingTop: SPACING.xl },
   row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

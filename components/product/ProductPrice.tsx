@@ -37,7 +37,7 @@ export function ProductPrice({ product, variant }: ProductPriceProps): ReactElem
       </View>
       {previousPrice !== null && (
         <View>
-          <AppText size={sizes.details} color="textSecondary">
+          <AppText size={sizes.details} weight="medium" color="textSecondary">
             {formatAmount(previousPrice, currency)}
           </AppText>
           <View style={styles.strikeThrough} />
@@ -59,12 +59,12 @@ const useStyles = createThemedStyles((colors) => ({
   // Slanted, because a level line hides the digit ٠.
   strikeThrough: {
     position: 'absolute',
-    top: '48%',
+    top: '42%',
     start: -1,
     end: -1,
     height: 1,
     backgroundColor: colors.negative,
-    opacity: 0.8,
+    opacity: 0.6,
     transform: [{ rotate: '-14deg' }],
   },
 }));

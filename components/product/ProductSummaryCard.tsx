@@ -33,7 +33,7 @@ export function ProductSummaryCard({
       <View style={styles.row}>
         <StoreLogo store={product.store} size={36} />
         <View style={styles.store}>
-          <AppText size="small" weight="semibold">
+          <AppText size="small" weight="semibold" numberOfLines={1}>
             {applyRtlBase(product.store.name)}
           </AppText>
           <AppText size="caption" color="textSecondary">

@@ -43,5 +43,8 @@ export async function* downloadFile(
   } catch (error) {
     if (!(error instanceof RequestError)) throw error;
     throw new OperatorError(`Cannot download ${redactUrl(url)}: ${describeRequestError(error)}`);
+  } finally {
+    // got keeps listening to `signal` after the body ends, and would then emit an unhandled error.
+    request.destroy();
   }
 }

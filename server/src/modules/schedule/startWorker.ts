@@ -57,12 +57,15 @@ export async function startWorker(
     }),
   ];
 
+  async function stopRunners(): Promise<void> {
+    // A runner that has stopped by itself rejects.
+    await Promise.allSettled(runners.map((runner) => runner.stop()));
+    await queue.release();
+  }
+
+  let stopping: Promise<void> | undefined;
   return {
+    stop: () => (stopping ??= stopRunners()),
     stopped: Promise.race(runners.map((runner) => runner.promise)),
-    async stop() {
-      // A runner that has stopped by itself rejects.
-      await Promise.allSettled(runners.map((runner) => runner.stop()));
-      await queue.release();
-    },
   };
 }

@@ -31,6 +31,8 @@ export function findHeader<Field extends string>(
   const lines = text.split(/\r\n?|\n/, MAX_HEADER_LINE_NUMBER);
   let closest = { line: '', missingFields: format.requiredFields };
   for (const [lineIndex, line] of lines.entries()) {
+    // UTF-16 read as UTF-8 has a NUL beside each letter, which name matching would ignore.
+    if (line.includes('\0')) continue;
     for (const delimiter of DELIMITERS.filter((candidate) => line.includes(candidate))) {
       const [cells = []] = splitRecords(`${line}\n`, delimiter).records;
       const names = cells.map((cell) => cell.trim());

@@ -57,23 +57,22 @@ export const findTaxonomyCategory = memoizeParser((text): CategoryId | null => {
   );
 });
 
-function toPhrase(text: string): string {
-  const words = splitNormalizedWords(text).map((word) =>
-    word.replace(/^(?:[وب]?ال|لل)(?=...)/, ''),
-  );
-  return ` ${words.join(' ')} `;
-}
+const OPTIONAL_ARABIC_PREFIX = '(?:و|[وب]?ال|لل)?';
 
-const CATEGORY_PATTERNS = CATEGORY_WORDS.map(([categoryId, words]) => {
-  const phrases = words.split(',').map((word) => toPhrase(word).trim());
-  return { categoryId, pattern: new RegExp(` و?(?:${phrases.join('|')})(?:e?s)? `) };
+const CATEGORY_PATTERNS = CATEGORY_WORDS.map(([categoryId, phrases]) => {
+  const alternatives = phrases.split(',').map((phrase) =>
+    splitNormalizedWords(phrase)
+      .map((word) => OPTIONAL_ARABIC_PREFIX + word)
+      .join(' '),
+  );
+  return { categoryId, pattern: new RegExp(` (?:${alternatives.join('|')})(?:e?s)? `) };
 });
 
 /** Finds the category of a store's own path, such as `نساء > أحذية`, by its words. */
 export const findCategoryByWords = memoizeParser((text): CategoryId | null => {
   const categoryIds = text
     .split(/[>/»|]/)
-    .map(toPhrase)
+    .map((name) => ` ${splitNormalizedWords(name).join(' ')} `)
     .flatMap((name) => CATEGORY_PATTERNS.find(({ pattern }) => pattern.test(name)) ?? [])
     .map(({ categoryId }) => categoryId);
   // The last name is the most specific, but children's shoes belong with children's products.

@@ -1,5 +1,6 @@
 import { type NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ErrorState } from '@/components/common/ErrorState';
 import { Screen } from '@/components/common/Screen';
@@ -21,22 +22,26 @@ export function ProductScreen({ route, navigation }: ProductScreenProps): ReactE
   const isOffline = useIsOffline();
 
   function renderContent(): ReactElement {
-    if (isUnavailable) {
-      return (
-        <StateView
-          icon="bag-remove-outline"
-          title={PRODUCT_STRINGS.unavailableTitle}
-          message={PRODUCT_STRINGS.unavailableMessage}
-          action={{
-            label: PRODUCT_STRINGS.browseDeals,
-            onPress: () => navigation.popTo('Tabs', { screen: 'Deals' }),
-          }}
-        />
-      );
-    }
-    if (product) return <ProductDetail product={product} />;
+    if (product && !isUnavailable) return <ProductDetail product={product} />;
     if (isLoading) return <ProductDetailSkeleton />;
-    return <ErrorState isOffline={isOffline} onRetry={() => void refetch()} />;
+
+    return (
+      <ScrollView contentContainerStyle={styles.state}>
+        {isUnavailable ? (
+          <StateView
+            icon="bag-remove-outline"
+            title={PRODUCT_STRINGS.unavailableTitle}
+            message={PRODUCT_STRINGS.unavailableMessage}
+            action={{
+              label: PRODUCT_STRINGS.browseDeals,
+              onPress: () => navigation.popTo('Tabs', { screen: 'Deals' }),
+            }}
+          />
+        ) : (
+          <ErrorState isOffline={isOffline} onRetry={() => void refetch()} />
+        )}
+      </ScrollView>
+    );
   }
 
   return (
@@ -50,3 +55,7 @@ export function ProductScreen({ route, navigation }: ProductScreenProps): ReactE
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1 },
+});

@@ -1,4 +1,5 @@
 import { type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { TONE_COLORS } from '@/constants/colors';
@@ -21,7 +22,7 @@ export function Sparkline({ product }: { product: Product }): ReactElement | nul
   const color = colors[TONE_COLORS[tone].foreground];
 
   return (
-    <Svg aria-hidden width={FRAME.width} height={FRAME.height}>
+    <Svg aria-hidden width={FRAME.width} height={FRAME.height} style={styles.sparkline}>
       <Path
         d={geometry.path}
         fill="none"
@@ -34,3 +35,7 @@ export function Sparkline({ product }: { product: Product }): ReactElement | nul
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  sparkline: { flexShrink: 0 },
+});

@@ -1,11 +1,16 @@
-import { ACCESSORY_SPELLINGS, MODIFIER_SPELLINGS, PRODUCT_SPELLINGS } from './spellings.js';
+import {
+  ACCESSORY_SPELLINGS,
+  DEVICE_SPELLINGS,
+  MODIFIER_SPELLINGS,
+  PRODUCT_SPELLINGS,
+} from './spellings.js';
 import { splitWords, toStem } from './words.js';
 
 /** One meaning with several spellings, such as iPhone and ايفون. */
 export interface Concept {
   /** Starts with `=`, so that no word and no word prefix equals it. */
   lexeme: string;
-  kind: 'product' | 'accessory' | 'modifier';
+  kind: 'device' | 'product' | 'accessory' | 'modifier';
 }
 
 function listSpellings(entries: string[], kind: Concept['kind']): [string, Concept][] {
@@ -17,6 +22,7 @@ function listSpellings(entries: string[], kind: Concept['kind']): [string, Conce
 }
 
 const CONCEPTS_BY_SPELLING = new Map([
+  ...listSpellings(DEVICE_SPELLINGS, 'device'),
   ...listSpellings(PRODUCT_SPELLINGS, 'product'),
   ...listSpellings(ACCESSORY_SPELLINGS, 'accessory'),
   ...listSpellings(MODIFIER_SPELLINGS, 'modifier'),

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { isAnyOf } from '../../db/conditions.js';
 import { searchDocuments, searchWords } from '../../db/schema/search.js';
-import { SPELLING_STEMS } from './concepts.js';
+import { findConcept, SPELLING_STEMS } from './concepts.js';
 import { documents, isSearchResult } from './matching.js';
 import { buildTextQuery, type TextQuery } from './textQuery.js';
 import { toStem } from './words.js';
@@ -55,8 +55,12 @@ async function listCandidates(database: Database, words: string[]): Promise<stri
   const correctableWords = [...new Set(words)].filter(isCorrectable);
   const isKnownWord = await loadVocabulary(database, correctableWords);
   const unknownWords = correctableWords.filter((word) => !isKnownWord(word));
-  // When every word is known, the mistake may have turned one word into another.
-  const suspectWords = unknownWords.length > 0 ? unknownWords : correctableWords;
+  // When every word is known, the mistake may have turned one word into another. A brand or
+  // product name is taken as meant: the catalog just lacks it.
+  const suspectWords =
+    unknownWords.length > 0
+      ? unknownWords
+      : correctableWords.filter((word) => !findConcept([toStem(word)]));
 
   const replacements = suspectWords.flatMap((word) =>
     listEdits(word).map((edit) => ({ word, edit })),

@@ -16,12 +16,15 @@ type SearchRequest = ProductListQuery & { q: string; sort: DealSort | 'relevance
 function getRelevanceOrder(textQuery: TextQuery): SQL[] {
   const { literal, wordCount, wholeWords, subject, phrase } = textQuery;
   const isExactTitle = sql`(${eq(documents.wordCount, wordCount)} and ${matchesText(literal)})`;
+  const priceMagnitude = sql`floor(log(${documents.currentPrice}::float8 + 1))`;
   return [
     desc(isExactTitle),
     desc(matchesText(wholeWords)),
     desc(matchesText(subject)),
     desc(matchesText(phrase)),
     desc(documents.inStock),
+    // Separates products from the accessories that the spelling table does not know.
+    desc(priceMagnitude),
     asc(documents.wordCount),
     desc(documents.discountPct),
     asc(documents.id),

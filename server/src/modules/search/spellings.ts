@@ -1,8 +1,8 @@
 // Each entry lists the spellings and synonyms of one concept. Forms that differ only by
 // normalization or by an article need no entry. After a change, run `search reindex`.
 
-/** What a title can sell. */
-export const PRODUCT_SPELLINGS = [
+/** Products that a title may name before the accessory that it sells: آيفون 16 جراب. */
+export const DEVICE_SPELLINGS = [
   'phone, phones, smartphone, mobile, جوال, جوالات, موبايل, موبايلات, هاتف, هواتف, تليفون, تلفون',
   'iphone, ايفون, اي فون',
   'ipad, ايباد, اي باد',
@@ -11,10 +11,15 @@ export const PRODUCT_SPELLINGS = [
   'macbook, ماك بوك, ماكبوك',
   'playstation, play station, ps, بلايستيشن, بلاي ستيشن, بلاستيشن, بلي ستيشن',
   'xbox, اكس بوكس, اكسبوكس',
+  'airpods, ايربودز, اير بودز',
+  'switch, سويتش',
+];
+
+/** Other products. */
+export const PRODUCT_SPELLINGS = [
   'tv, television, تلفزيون, تليفزيون, تلفاز, تلفزيونات',
   'monitor, شاشة, شاشات',
   'headphones, headphone, headset, earphones, earphone, earbuds, سماعة, سماعات, هيدفون',
-  'airpods, ايربودز, اير بودز',
   'speaker, speakers, سبيكر, مكبر صوت, مكبرات صوت',
   'microphone, mic, ميكروفون, مايكروفون, مايك',
   'watch, smartwatch, ساعة, ساعات, ووتش, واتش',
@@ -41,6 +46,9 @@ export const PRODUCT_SPELLINGS = [
   'oven, فرن, أفران',
   'cooker, بوتاجاز, بوتجاز, بوتوجاز, طباخ',
   'air fryer, airfryer, قلاية هوائية, مقلاة هوائية, اير فراير, ايرفراير, قلاية بدون زيت',
+  'toaster, توستر, محمصة خبز, محمصة',
+  'scale, ميزان',
+  'سخان, سخانات',
   'frying pan, مقلاة, طاسة, مقلاية',
   'pot, قدر, قدور, حلة, حلل, طنجرة',
   'blender, خلاط, خلاطات',
@@ -72,11 +80,11 @@ export const ACCESSORY_SPELLINGS = [
   'bag, backpack, sleeve, حقيبة, حقائب, شنطة, شنط',
   'strap, سوار, حزام',
   'mouse pad, mousepad, ماوس باد, لوحة ماوس, وسادة ماوس, بادة',
-  'controller, gamepad, يد تحكم, ذراع تحكم, دراع تحكم, وحدة تحكم, جهاز تحكم, ذراع, دراع, جيم باد',
+  'controller, gamepad, يد تحكم, ذراع تحكم, دراع تحكم, وحدة تحكم, جهاز تحكم, ذراع, دراع, جيم باد, يد بلايستيشن, يد بلاي ستيشن, يد ps, يد سوني',
   'remote, ريموت',
   'stylus, pen, قلم',
   'sticker, skin, ملصق, ملصقات, استيكر, ستيكر',
-  'cooler, مبرد',
+  'cooler, cooling pad, مبرد',
   'filter, فلتر',
 ];
 
@@ -97,7 +105,6 @@ export const MODIFIER_SPELLINGS = [
   'motorola, موتورولا',
   'sony, سوني',
   'nintendo, نينتندو, ننتندو',
-  'switch, سويتش',
   'lg, ال جي',
   'hp, اتش بي',
   'dell, ديل',

@@ -7,6 +7,8 @@ export interface Term {
   word: string;
   stems: string[];
   concept?: Concept;
+  /** Whether `word` has ل, ب or و before the concept's spelling. */
+  hasPreposition?: boolean;
 }
 
 const STOP_WORDS = new Set('من مع في علي الي او و ل ب for with and the of'.split(' '));
@@ -18,25 +20,20 @@ export function isStopWord({ word, concept }: Term): boolean {
   return !concept && STOP_WORDS.has(word);
 }
 
-/** Returns the stems that `word` may stand for: لايفون may be ل and ايفون. */
-function listReadings(word: string): string[] {
-  const remainder = word.replace(word.startsWith('لل') ? 'ل' : PREPOSITION, '');
-  return remainder !== word && SPELLING_STEMS.has(remainder)
-    ? [toStem(word), remainder]
-    : [toStem(word)];
-}
-
 /** Reads the term that starts at `word`, preferring the longest known spelling. */
 function readTerm(word: string, nextStems: string[]): Term {
-  const readings = listReadings(word).filter((stem) => SPELLING_STEMS.has(stem));
-  for (const reading of readings) {
-    for (let nextCount = nextStems.length; nextCount >= 0; nextCount -= 1) {
-      const otherStems = nextStems.slice(0, nextCount);
-      const concept = findConcept([reading, ...otherStems]);
-      if (concept) return { word, stems: [toStem(word), ...otherStems], concept };
+  const stem = toStem(word);
+  // للابتوب is ل and لابتوب, although it looks like لل and ابتوب.
+  const remainder = word.startsWith('لل') ? word.slice(1) : word.replace(PREPOSITION, '');
+  const reading = [stem, remainder].find((candidate) => SPELLING_STEMS.has(candidate));
+  for (let nextCount = nextStems.length; reading && nextCount >= 0; nextCount -= 1) {
+    const otherStems = nextStems.slice(0, nextCount);
+    const concept = findConcept([reading, ...otherStems]);
+    if (concept) {
+      return { word, stems: [stem, ...otherStems], concept, hasPreposition: reading !== stem };
     }
   }
-  return { word, stems: [toStem(word)] };
+  return { word, stems: [stem] };
 }
 
 export function parseTerms(words: string[]): Term[] {
@@ -55,4 +52,11 @@ export function parseTerms(words: string[]): Term[] {
 /** Returns a lexeme per word. A stop word's is marked, so that only an exact title matches it. */
 export function listWordLexemes(term: Term): string[] {
   return isStopWord(term) ? [`-${term.word}`] : term.stems;
+}
+
+/** Returns the term for the kind of thing that `terms` describe: the case in آيفون 16 جراب. */
+export function findMainItem(terms: Term[]): Term | undefined {
+  const firstItem = terms.find(({ concept }) => concept && concept.kind !== 'modifier');
+  if (firstItem?.concept?.kind !== 'device') return firstItem;
+  return terms.find(({ concept }) => concept?.kind === 'accessory') ?? firstItem;
 }

@@ -1,11 +1,12 @@
 import { completeConcept } from './concepts.js';
-import { isStopWord, listWordLexemes, parseTerms, type Term } from './terms.js';
+import { findMainItem, isStopWord, listWordLexemes, parseTerms, type Term } from './terms.js';
+import { ARTICLE } from './words.js';
 
-/** The `tsquery` literals for one search. Words hold only letters and digits, so none needs escaping. */
+/** The `tsquery` literals of one search. */
 export interface TextQuery {
   /** Every term, as a prefix or a synonym. Decides which products match. */
   match: string;
-  /** A part of `match` that is cheap to look up in the index. */
+  /** The part of `match` that is looked up in the index. */
   lookup: string;
   /** Every term, as a whole word or a synonym. */
   wholeWords: string;
@@ -20,30 +21,32 @@ export interface TextQuery {
 
 const LOOKUP_TERM_COUNT = 3;
 const MIN_COMPLETED_LENGTH = 3;
-/** What is typed on the way to the next word. */
-const BARE_ARTICLE = /^(?:[وب]?ال|لل)$/;
 
 const joinAll = (operands: string[]): string => `(${operands.join(' & ')})`;
-const joinAny = (operands: string[]): string => `(${operands.join(' | ')})`;
+const joinAny = (operands: string[]): string => `(${[...new Set(operands)].join(' | ')})`;
+
+/** `labels` is `*` for a prefix and `A` for the subject. No lexeme holds a character to escape. */
+function toOperand(lexeme: string, labels = ''): string {
+  return labels ? `'${lexeme}':${labels}` : `'${lexeme}'`;
+}
 
 function buildWholeOperand({ stems, concept }: Term, weight = ''): string {
-  const toOperand = (lexeme: string): string => `'${lexeme}'${weight && `:${weight}`}`;
-  const literal = joinAll(stems.map(toOperand));
-  return concept ? joinAny([toOperand(concept.lexeme), literal]) : literal;
+  const wordsOperand = joinAll(stems.map((stem) => toOperand(stem, weight)));
+  return concept ? joinAny([wordsOperand, toOperand(concept.lexeme, weight)]) : wordsOperand;
 }
 
 function buildPrefixOperand({ word, stems, concept }: Term, weight = ''): string {
+  const toPrefix = (prefix: string): string => toOperand(prefix, `*${weight}`);
+  if (concept) return joinAny([joinAll(stems.map(toPrefix)), toOperand(concept.lexeme, weight)]);
+
   const [stem = word] = stems;
+  // An unfinished word may or may not start with an article: الع begins both العاب and العطر.
+  const remainder = word.replace(ARTICLE, '');
+  const prefixes = [word, remainder.length === 1 ? remainder : stem];
   const completions = stem.length >= MIN_COMPLETED_LENGTH ? completeConcept(stem) : [];
-  const concepts = concept ? [concept] : completions;
-  // An unfinished word may or may not start with an article: الع begins العاب and العطر.
-  const otherPrefixes = concept ? [] : [word, word.replace(/^(?:[وب]?ال|لل)(?=.$)/, '')];
   return joinAny([
-    joinAll(stems.map((prefix) => `'${prefix}':*${weight}`)),
-    ...[...new Set(otherPrefixes)]
-      .filter((prefix) => prefix !== stem)
-      .map((prefix) => `'${prefix}':*${weight}`),
-    ...concepts.map(({ lexeme }) => `'${lexeme}'${weight && `:${weight}`}`),
+    ...prefixes.map(toPrefix),
+    ...completions.map(({ lexeme }) => toOperand(lexeme, weight)),
   ]);
 }
 
@@ -54,32 +57,38 @@ function isPrefix({ word }: Term, index: number, terms: Term[]): boolean {
   return !isNumberOrLetter || (index === terms.length - 1 && !isUnit);
 }
 
-function selectSearchTerms(terms: Term[]): Term[] {
-  const contentTerms = terms.filter(
-    (term) => !isStopWord(term) && (term.concept ?? !BARE_ARTICLE.test(term.word)),
-  );
+/** Drops stop words, and an article typed on the way to the next word, unless nothing is left. */
+function selectRequiredTerms(terms: Term[]): Term[] {
+  const isBareArticle = ({ word, concept }: Term): boolean =>
+    !concept && word.replace(ARTICLE, '') === '';
+  const contentTerms = terms.filter((term) => !isStopWord(term) && !isBareArticle(term));
   return contentTerms.length > 0 ? contentTerms : terms;
 }
 
 /** `words` comes from `splitWords`, and must not be empty. */
 export function buildTextQuery(words: string[]): TextQuery {
   const allTerms = parseTerms(words);
-  const terms = selectSearchTerms(allTerms);
+  const terms = selectRequiredTerms(allTerms);
   const prefixTerms = terms.filter(isPrefix);
-  const buildOperand = (term: Term, weight?: string): string =>
-    prefixTerms.includes(term) ? buildPrefixOperand(term, weight) : buildWholeOperand(term, weight);
+  const buildOperands = (someTerms: Term[], weight?: string): string[] =>
+    someTerms.map((term) =>
+      (prefixTerms.includes(term) ? buildPrefixOperand : buildWholeOperand)(term, weight),
+    );
+  // A longer word is usually a rarer one.
   const longestTerms = terms
     .toSorted((first, second) => second.stems.join('').length - first.stems.join('').length)
     .slice(0, LOOKUP_TERM_COUNT);
-  const accessory = terms.find(({ concept }) => concept?.kind === 'accessory');
+  const soughtItem = findMainItem(terms);
 
   return {
-    match: joinAll(terms.map((term) => buildOperand(term))),
-    lookup: joinAll(longestTerms.map((term) => buildOperand(term))),
+    match: joinAll(buildOperands(terms)),
+    lookup: joinAll(buildOperands(terms.filter((term) => longestTerms.includes(term)))),
     wholeWords: joinAll(terms.map((term) => buildWholeOperand(term))),
-    phrase: terms.map(({ stems, concept }) => `'${concept?.lexeme ?? stems[0]}'`).join(' <-> '),
-    literal: joinAll(allTerms.flatMap(listWordLexemes).map((lexeme) => `'${lexeme}'`)),
-    subject: joinAny((accessory ? [accessory] : terms).map((term) => buildOperand(term, 'A'))),
+    phrase: terms
+      .map(({ stems, concept }) => toOperand(concept?.lexeme ?? stems.join('')))
+      .join(' <-> '),
+    literal: joinAll(allTerms.flatMap(listWordLexemes).map((lexeme) => toOperand(lexeme))),
+    subject: joinAny(buildOperands(soughtItem ? [soughtItem] : terms, 'A')),
     wordCount: words.length,
   };
 }

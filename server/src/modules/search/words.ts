@@ -1,22 +1,27 @@
 import { normalizeText } from '../../lib/arabicText.js';
 
-/** Letters and digits form separate words, so that ايفون16 equals ايفون 16. */
-const WORD = /\p{L}+|\p{N}+/gu;
+/** Arabic letters, other letters and digits form separate words: ايفون16 equals ايفون 16. */
+const WORD = /[ء-ي]+|[^\P{L}ء-ي]+|\p{N}+/gu;
+/** As in Galaxy S25+, and not in 8+8GB. */
+const MODEL_PLUS_SIGN = /(?<=[a-z\d])\+(?=[\s,،)]|$)/g;
 /** PostgreSQL refuses a lexeme over 2,046 bytes. No real word is this long. */
 const TRUNCATED_WORD = /^.{1,40}/u;
 
-const ARTICLE = /^(?:[وب]?ال|و?لل)(?=..)/;
+export const ARTICLE = /^(?:[وب]?ال|و?لل)/;
+const MIN_STEM_LENGTH = 2;
 /** Normalized words whose first letters only look like an article. */
 const FALSE_ARTICLE =
   /^(?:ال(?:عاب|وان|واح|ياف|بان|بوم|بسه|ترا$|كترون|يكترون|و?مو?ني|ماس$|ماني|ات$|يكسا)|بالون|باليت)/;
 
 /** Returns the normalized words of `text`, with their articles. */
 export function splitWords(text: string): string[] {
-  return (normalizeText(text).match(WORD) ?? []).flatMap((word) => TRUNCATED_WORD.exec(word) ?? []);
+  const words = normalizeText(text).replace(MODEL_PLUS_SIGN, ' plus').match(WORD) ?? [];
+  return words.flatMap((word) => TRUNCATED_WORD.exec(word) ?? []);
 }
 
 /** Removes attached articles: الالعاب gives العاب, which stays as it is. */
 export function toStem(word: string): string {
-  if (!ARTICLE.test(word) || FALSE_ARTICLE.test(word)) return word;
-  return toStem(word.replace(ARTICLE, ''));
+  const stem = word.replace(ARTICLE, '');
+  const hasArticle = stem !== word && stem.length >= MIN_STEM_LENGTH && !FALSE_ARTICLE.test(word);
+  return hasArticle ? toStem(stem) : word;
 }

@@ -11,6 +11,7 @@ import { createEventRoutes } from '../modules/events/eventRoutes.js';
 import { createHealthRoutes } from '../modules/health/healthRoutes.js';
 import { createInboxRoutes } from '../modules/inbox/inboxRoutes.js';
 import { createSearchRoutes } from '../modules/search/searchRoutes.js';
+import { createShareRoutes } from '../modules/share/shareRoutes.js';
 import { createWatchRoutes } from '../modules/watches/watchRoutes.js';
 import type { ApiSettings } from '../settings.js';
 import { createErrorHandler } from './errorHandler.js';
@@ -24,6 +25,7 @@ function createRoutes(context: Context, settings: ApiSettings): Route[] {
   return [
     ...createCatalogRoutes(context, settings.PUBLIC_BASE_URL),
     ...createSearchRoutes(context, settings.PUBLIC_BASE_URL),
+    ...createShareRoutes(context, settings),
     ...createCouponRoutes(context),
     ...createDeviceRoutes(context),
     ...createWatchRoutes(context, settings.PUBLIC_BASE_URL),

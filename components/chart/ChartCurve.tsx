@@ -1,11 +1,12 @@
 import { type ReactElement, useId } from 'react';
-import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/useTheme';
 import { type ChartGeometry } from '@/lib/chart/chartGeometry';
 import { PLOT_HEIGHT } from '@/lib/chart/plotLayout';
 
 import { GUIDE_APPEARANCE } from './guideAppearance';
+import { GuideLine } from './GuideLine';
 
 export const GAP_STROKE = {
   strokeWidth: 1.6,
@@ -39,17 +40,16 @@ export function ChartCurve({ geometry }: { geometry: ChartGeometry }): ReactElem
       </Defs>
       <Path d={stepLine.fillPath} fill={fill} />
       <Path d={stepLine.gapFillPath} fill={fill} opacity={0.3} />
-      {guides.map(({ kind, y }) => (
-        <Line
-          key={kind}
-          x2={width}
-          y1={y}
-          y2={y}
-          stroke={colors[GUIDE_APPEARANCE[kind].color]}
-          strokeOpacity={kind === 'constant' ? 0 : 0.55}
-          strokeDasharray={kind === 'target' ? '8 4' : '3 4'}
-        />
+      {guides.map((guide) => (
+        <GuideLine key={guide.kind} guide={guide} width={width} />
       ))}
+      {/* Hides a guide under the connector, or the two dash patterns would merge. */}
+      <Path
+        d={stepLine.gapPath}
+        fill="none"
+        stroke={colors.card}
+        strokeWidth={GAP_STROKE.strokeWidth}
+      />
       <Path d={stepLine.gapPath} fill="none" stroke={colors.accentFill} {...GAP_STROKE} />
       <Path
         d={stepLine.linePath}

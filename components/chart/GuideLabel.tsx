@@ -1,11 +1,11 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/useTheme';
 import { type Guide } from '@/lib/chart/guides';
-import { LABEL_HEIGHT, PLOT_INSET } from '@/lib/chart/plotLayout';
+import { LABEL_HEIGHT, RIGHT_LABEL_INSET } from '@/lib/chart/plotLayout';
 import { formatAmount } from '@/lib/format/prices';
 
 import { GUIDE_APPEARANCE } from './guideAppearance';
@@ -17,13 +17,13 @@ interface GuideLabelProps {
 }
 
 export function GuideLabel({ guide, currency }: GuideLabelProps): ReactElement {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const { kind, price, isOffScale, label } = guide;
-  const { color, formatLabel, offScaleIcon } = GUIDE_APPEARANCE[kind];
+  const { color, tint, formatLabel, offScaleIcon } = GUIDE_APPEARANCE[kind];
 
   return (
     <View style={[styles.slot, styles[label.side], { top: label.top }]}>
-      <View style={[styles.label, kind === 'target' && styles.targetLabel]}>
+      <View style={[styles.label, { backgroundColor: colors[tint] }]}>
         <PlotText weight="semibold" color={color} style={styles.text}>
           {formatLabel(formatAmount(price, currency))}
         </PlotText>
@@ -33,23 +33,19 @@ export function GuideLabel({ guide, currency }: GuideLabelProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   slot: { position: 'absolute', width: '50%' },
   // The layout is RTL, where a phone swaps `left` and `right`; `end` is the left edge everywhere.
   left: { end: 0, alignItems: 'flex-end' },
-  // Leaves room for the cursor, which rests on the newest point.
-  right: { start: 0, alignItems: 'flex-start', paddingStart: PLOT_INSET * 2 },
+  right: { start: 0, alignItems: 'flex-start', paddingStart: RIGHT_LABEL_INSET },
   label: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xxs,
     maxWidth: '100%',
     height: LABEL_HEIGHT,
-  },
-  targetLabel: {
     paddingHorizontal: 6,
     borderRadius: RADIUS.label,
-    backgroundColor: colors.surface,
   },
   text: { flexShrink: 1 },
-}));
+});

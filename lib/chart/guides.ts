@@ -1,11 +1,13 @@
 import type { PricePoint } from '@/lib/api/types';
 
-import { LABEL_HEIGHT } from './plotLayout';
+import { LABEL_HEIGHT, RIGHT_LABEL_INSET } from './plotLayout';
 import type { PriceScale } from './priceScale';
 import type { PlotPoint, Position } from './stepLine';
 
 /** Between a guide and a label above or below it; clears the dot of an extreme. */
-const LABEL_GAP = 3;
+const LABEL_GAP = 5;
+/** From the right edge of the label that a leader joins. */
+const LEADER_INSET = 16;
 
 export type GuideKind = 'lowest' | 'highest' | 'constant' | 'target';
 
@@ -23,6 +25,8 @@ export interface Guide {
   label: LabelSlot;
   /** Where the curve reaches an all-time extreme, if it does in this range. */
   marker?: Position;
+  /** The x of a vertical line that joins the guide to a label that had to move away from it. */
+  leaderX?: number;
 }
 
 const getTopAbove = (y: number): number => y - LABEL_GAP - LABEL_HEIGHT;
@@ -37,7 +41,12 @@ export function createExtremeGuides(
 ): Guide[] {
   function createGuide(kind: GuideKind, { date, price }: PricePoint): Guide {
     const y = scale.getY(price);
-    const marker = points.find((point) => point.price === price && point.date >= date);
+    // An extreme that still holds is marked under the resting cursor, not right beside it.
+    const newestPoint = points.at(-1);
+    const marker =
+      newestPoint?.price === price
+        ? newestPoint
+        : points.find((point) => point.price === price && point.date >= date);
     return {
       kind,
       price,
@@ -88,8 +97,13 @@ export function createTargetGuide(
         !crossesCurve(slot, points, plotWidth) &&
         !extremeGuides.some((guide) => overlapsLabel(slot, guide)),
     );
-  const curveBottom = Math.max(...points.map((point) => point.y));
-  const label = freeSlot ?? { side: 'right', top: getTopBelow(curveBottom) };
+  const guide = { kind: 'target', price, y, isOffScale: scale.isOffScale(price) } as const;
+  if (freeSlot) return { ...guide, label: freeSlot };
 
-  return { kind: 'target', price, y, isOffScale: scale.isOffScale(price), label };
+  const curveBottom = Math.max(...points.map((point) => point.y));
+  return {
+    ...guide,
+    label: { side: 'right', top: getTopBelow(curveBottom) },
+    leaderX: plotWidth - RIGHT_LABEL_INSET - LEADER_INSET,
+  };
 }

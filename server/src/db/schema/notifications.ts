@@ -27,9 +27,8 @@ export const alerts = pgTable(
     deviceKey: bigint('device_key', { mode: 'number' })
       .notNull()
       .references(() => devices.key, { onDelete: 'cascade' }),
-    productId: integer('product_id')
-      .notNull()
-      .references(() => products.id),
+    /** Copied from a watch. A foreign key would add a query per alert to every import. */
+    productId: integer('product_id').notNull(),
     date: date('date').notNull(),
     oldPrice: defineMoneyColumn('old_price').notNull(),
     newPrice: defineMoneyColumn('new_price').notNull(),

@@ -38,19 +38,26 @@ async function markWatchesAwaitingRestock({ transaction, storeId }: ImportRun): 
 /** A watch that already had the day's alert is left as it is, so it is due again the next day. */
 async function insertDueAlerts(run: ImportRun): Promise<number> {
   const { context, transaction, storeId, date } = run;
+  // With IS NOT NULL in place of IN, the planner expects every watch to be due and hashes them all.
+  // The order keeps consecutive writes on the same index pages.
   const { rows } = await transaction.execute<{ alert_count: number }>(sql`
-    with inserted as (
-      insert into alerts (
-        device_key, product_id, date, created_at, kind, old_price, new_price, is_lowest, push_status
-      )
-      select
-        device_key, product_id, ${date}, ${context.clock.getNow()}, ${dueAlertKind},
-        last_notified_price, current_price, is_lowest,
-        case when push_token is null then 'skipped' else 'pending' end
+    with due as (
+      select device_key, product_id, ${dueAlertKind} as kind,
+        last_notified_price, current_price, is_lowest
       from watches
       join products on products.id = watches.product_id
-      join devices on devices.key = watches.device_key
-      where store_id = ${storeId} and is_available and in_stock and ${dueAlertKind} is not null
+      where store_id = ${storeId} and is_available and in_stock
+        and (current_price <> last_notified_price or is_awaiting_restock)
+        and ${dueAlertKind} in ('target', 'drop', 'restock', 'rise')
+      order by device_key, product_id
+    ), inserted as (
+      insert into alerts (
+        device_key, product_id, kind, old_price, new_price, is_lowest, date, created_at, push_status
+      )
+      select due.*, ${date}, ${context.clock.getNow()},
+        case when push_token is null then 'skipped' else 'pending' end
+      from due
+      join devices on devices.key = due.device_key
       for key share of devices
       on conflict (device_key, product_id, date) do nothing
       returning device_key, product_id, new_price

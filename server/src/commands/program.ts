@@ -7,6 +7,7 @@ import type { CommandEnvironment } from './environment.js';
 import { addFeedCommands } from './feedCommands.js';
 import { addHistoryCommands } from './historyCommands.js';
 import { addImportCommands } from './importCommands.js';
+import { addSearchCommands } from './searchCommands.js';
 import { addStoreCommands } from './storeCommands.js';
 
 export function createProgram(baseEnvironment: CommandEnvironment): Command {
@@ -38,5 +39,6 @@ export function createProgram(baseEnvironment: CommandEnvironment): Command {
   addHistoryCommands(program, environment);
   addCouponCommands(program, environment);
   addImportCommands(program, environment);
+  addSearchCommands(program, environment);
   return program;
 }

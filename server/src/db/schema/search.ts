@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   customType,
@@ -8,6 +9,7 @@ import {
   primaryKey,
   smallint,
   text,
+  type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 
 import { defineInstantColumn, defineMoneyColumn } from '../columns.js';
@@ -36,13 +38,51 @@ export const searchDocuments = pgTable(
     discountStatus: text('discount_status'),
 
     lexemes: tsvector('lexemes').notNull(),
+    isOneWord: boolean('is_one_word').generatedAlwaysAs(sql`word_count = 1`),
+    priceDigitCount: smallint('price_digit_count').generatedAlwaysAs(
+      sql`length(current_price::text)`,
+    ),
   },
-  (table) => [
-    // Every search reads the whole pending list, whose default limit is 4,096 kB.
-    index('search_documents_lexemes_index')
-      .using('gin', table.lexemes)
-      .with({ gin_pending_list_limit: 512 }),
-  ],
+  (table) => {
+    // `nullsFirst` makes the index order equal to that of a plain ORDER BY ... DESC.
+    const toDescending = (column: ExtraConfigColumn): Partial<ExtraConfigColumn> =>
+      column.desc().nullsFirst();
+    return [
+      // Every search reads the whole pending list, whose default limit is 4,096 kB.
+      index('search_documents_lexemes_index')
+        .using('gin', table.lexemes)
+        .with({ gin_pending_list_limit: 512 }),
+      index('search_category_index').on(table.categoryId),
+      index('search_relevance_index').on(
+        toDescending(table.isOneWord),
+        toDescending(table.inStock),
+        toDescending(table.priceDigitCount),
+        table.wordCount,
+        toDescending(table.discountPct),
+        table.id,
+      ),
+      index('search_newest_index').on(
+        toDescending(table.newestOn),
+        toDescending(table.updatedAt),
+        table.id,
+      ),
+      index('search_discount_index').on(
+        toDescending(table.discountPct),
+        toDescending(table.updatedAt),
+        table.id,
+      ),
+      index('search_price_asc_index').on(
+        table.currentPrice.asc(),
+        toDescending(table.updatedAt),
+        table.id,
+      ),
+      index('search_price_desc_index').on(
+        toDescending(table.currentPrice),
+        toDescending(table.updatedAt),
+        table.id,
+      ),
+    ];
+  },
 );
 
 /**

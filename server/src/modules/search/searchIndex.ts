@@ -1,13 +1,17 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { buildRecordset } from '../../db/bulkWrite.js';
-import type { Queryable } from '../../db/client.js';
+import type { Database, Transaction } from '../../db/client.js';
 import { products, type ProductRow } from '../../db/schema/products.js';
 import { searchDocuments, searchWords } from '../../db/schema/search.js';
+import { stores } from '../../db/schema/stores.js';
+import { lockStore } from '../stores/storeLookup.js';
 import { isCorrectable } from './correction.js';
 import { buildTitleDocument } from './titleDocument.js';
 
 export type ProductTitle = Pick<ProductRow, 'id' | 'title'>;
+
+const REINDEX_BATCH_SIZE = 2000;
 
 const COPIED_COLUMNS = sql.raw(`
   discount_pct, current_price, updated_at, newest_on, is_available, in_stock,
@@ -15,7 +19,7 @@ const COPIED_COLUMNS = sql.raw(`
 
 /** Makes saved products of one store searchable by `titles`, in place of any earlier title. */
 export async function indexTitles(
-  transaction: Queryable,
+  transaction: Transaction,
   storeId: string,
   titles: ProductTitle[],
 ): Promise<void> {
@@ -33,4 +37,27 @@ export async function indexTitles(
     insert into ${searchWords} (word, store_id)
     select unnest(${sql.param(words)}::text[]), ${storeId}
     on conflict do nothing`);
+}
+
+async function reindexStore(transaction: Transaction, storeId: string): Promise<void> {
+  await lockStore(transaction, storeId);
+  await transaction.delete(searchWords).where(eq(searchWords.storeId, storeId));
+  let lastId: number | undefined = 0;
+  while (lastId !== undefined) {
+    const titles: ProductTitle[] = await transaction
+      .select({ id: products.id, title: products.title })
+      .from(products)
+      .where(and(eq(products.storeId, storeId), gt(products.id, lastId)))
+      .orderBy(products.id)
+      .limit(REINDEX_BATCH_SIZE);
+    await indexTitles(transaction, storeId, titles);
+    lastId = titles.at(-1)?.id;
+  }
+}
+
+/** Indexes every title again, as a change to the spellings or to the word rules requires. */
+export async function reindexAllTitles(database: Database): Promise<void> {
+  for (const { id } of await database.select({ id: stores.id }).from(stores)) {
+    await database.transaction((transaction) => reindexStore(transaction, id));
+  }
 }

@@ -1,34 +1,35 @@
-import { and, asc, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '../../db/client.js';
 import { products } from '../../db/schema/products.js';
 import { stores } from '../../db/schema/stores.js';
-import type { DealSort, ProductListQuery } from '../catalog/catalogContract.js';
-import { getSortOrder, matchesFilters } from '../catalog/productFilters.js';
+import type { ProductListQuery } from '../catalog/catalogContract.js';
+import { matchesFilters } from '../catalog/productFilters.js';
 import { productColumns, type ProductRecord } from '../catalog/productResponse.js';
 import { correctQuery } from './correction.js';
-import { documents, isSearchResult, matchesText } from './matching.js';
+import { documents, DOCUMENTS_ALIAS, isSearchResult } from './matching.js';
+import { getRanking, type SearchSort } from './ranking.js';
 import { buildTextQuery, type TextQuery } from './textQuery.js';
 import { splitWords } from './words.js';
 
-type SearchRequest = ProductListQuery & { q: string; sort: DealSort | 'relevance' };
+type SearchRequest = ProductListQuery & { q: string; sort: SearchSort };
 
-function getRelevanceOrder(textQuery: TextQuery): SQL[] {
-  const { literal, wordCount, wholeWords, subject, phrase } = textQuery;
-  const isExactTitle = sql`(${eq(documents.wordCount, wordCount)} and ${matchesText(literal)})`;
-  const priceMagnitude = sql`floor(log(${documents.currentPrice}::float8 + 1))`;
-  return [
-    desc(isExactTitle),
-    desc(matchesText(wholeWords)),
-    desc(matchesText(subject)),
-    desc(matchesText(phrase)),
-    desc(documents.inStock),
-    // Separates products from the accessories that the spelling table does not know.
-    desc(priceMagnitude),
-    asc(documents.wordCount),
-    desc(documents.discountPct),
-    asc(documents.id),
-  ];
+/** How many documents a one-word query reads in index order before it ranks all its matches. */
+export const LEADING_DOCUMENT_COUNT = 1500;
+
+/** Loads the products of the requested page of `orderedIds`, a query without LIMIT. */
+async function loadPage(
+  database: Database,
+  orderedIds: SQLWrapper,
+  { page, pageSize }: SearchRequest,
+): Promise<ProductRecord[]> {
+  const pageIds = sql`${orderedIds.getSQL()} limit ${pageSize + 1} offset ${(page - 1) * pageSize}`;
+  return database
+    .select(productColumns)
+    .from(sql`unnest(array(${pageIds})) with ordinality as result(id, number)`)
+    .innerJoin(products, eq(products.id, sql`result.id`))
+    .innerJoin(stores, eq(stores.id, products.storeId))
+    .orderBy(sql`result.number`);
 }
 
 async function listResults(
@@ -36,20 +37,35 @@ async function listResults(
   textQuery: TextQuery,
   request: SearchRequest,
 ): Promise<ProductRecord[]> {
-  const { sort, page, pageSize } = request;
-  const pageIds = database
+  const { criteria, indexOrder } = getRanking(textQuery, request.sort);
+  const isResult = and(isSearchResult(textQuery), matchesFilters(request));
+
+  // A common word or prefix has too many matches to rank. But the matches that meet all criteria
+  // come first, in index order, so a page that the index's leading documents fill is exact.
+  if (textQuery.wordCount === 1) {
+    const leadingDocuments = database
+      .select()
+      .from(documents)
+      .orderBy(...indexOrder)
+      .limit(LEADING_DOCUMENT_COUNT)
+      .as(DOCUMENTS_ALIAS);
+    const leadingIds = database
+      .select({ id: leadingDocuments.id })
+      .from(leadingDocuments)
+      .where(and(isResult, ...criteria))
+      .orderBy(...indexOrder);
+    const records = await loadPage(database, leadingIds, request);
+    if (records.length > request.pageSize) return records;
+  }
+
+  const allIds = database
     .select({ id: documents.id })
     .from(documents)
-    .where(and(isSearchResult(textQuery), matchesFilters(request)))
-    .orderBy(...(sort === 'relevance' ? getRelevanceOrder(textQuery) : getSortOrder(sort)))
-    .limit(pageSize + 1)
-    .offset((page - 1) * pageSize);
-  return database
-    .select(productColumns)
-    .from(sql`unnest(array(${pageIds})) with ordinality as result(id, number)`)
-    .innerJoin(products, eq(products.id, sql`result.id`))
-    .innerJoin(stores, eq(stores.id, products.storeId))
-    .orderBy(sql`result.number`);
+    .where(isResult)
+    // The first key is true for every result. It keeps the planner from walking a whole index in
+    // search of matches that lie at its end, such as phone cases by highest price.
+    .orderBy(gte(documents.wordCount, 0), ...criteria.map(desc), ...indexOrder);
+  return loadPage(database, allIds, request);
 }
 
 async function hasResults(database: Database, textQuery: TextQuery): Promise<boolean> {

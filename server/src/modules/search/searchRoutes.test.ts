@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import {
   addStore,
+  createFeedItem,
   importDays,
   importItems,
   repeatDays,
@@ -10,6 +11,9 @@ import {
 } from '../../../test/catalogFactories.js';
 import { createTestApi } from '../../../test/testApi.js';
 import { setUpTestContext } from '../../../test/testContext.js';
+import { searchDocuments } from '../../db/schema/search.js';
+import { reindexAllTitles } from './searchIndex.js';
+import { LEADING_DOCUMENT_COUNT } from './searchProducts.js';
 
 const context = setUpTestContext();
 const api = createTestApi(context);
@@ -68,6 +72,8 @@ describe('matching', () => {
     ['the start of a name in the other script', 'سامسو', 'Samsung TV'],
     ['one word for two', 'لابتوب', 'لاب توب خفيف'],
     ['two words for one', 'لاب توب', 'لابتوب خفيف'],
+    ['a Latin word attached to an Arabic letter', 'usb', 'منفذ HDMI وUSB'],
+    ['a plus sign in a model name', 's25 بلس', 'Galaxy S25+'],
     ['a regional synonym', 'جوال', 'موبايل نوكيا'],
     ['a word for phone that the title implies', 'جوال', 'جالاكسي A16 ثنائي الشريحة'],
   ])('matches %s', async (_, query, title) => {
@@ -141,6 +147,12 @@ describe('spelling correction', () => {
     expect(await searchTitles(query)).toEqual([]);
   });
 
+  it('does not correct a known product name that the catalog lacks', async () => {
+    await importProducts('ساحة لعب');
+
+    expect(await searchTitles('ساعة')).toEqual([]);
+  });
+
   it('does not correct a query that matches', async () => {
     await importProducts('زيت شعر', 'بطاقة سعر');
 
@@ -178,6 +190,15 @@ describe('relevance', () => {
     await importProducts(secondTitle, firstTitle);
 
     expect(await searchTitles(query)).toEqual([firstTitle, secondTitle]);
+  });
+
+  it('ranks a product before a far cheaper item that names it', async () => {
+    await importProducts(
+      { title: 'نظارة ايفون', price: 40 },
+      { title: 'ابل ايفون 16', price: 3500 },
+    );
+
+    expect(await searchTitles('ايفون')).toEqual(['ابل ايفون 16', 'نظارة ايفون']);
   });
 
   it('ranks a product in stock before one that is not', async () => {
@@ -254,7 +275,59 @@ describe('filters, sorts and pages', () => {
   });
 });
 
-describe('after another import', () => {
+describe('in a catalog larger than the leading documents', () => {
+  const cups = Array.from({ length: LEADING_DOCUMENT_COUNT + 10 }, (_, index) => ({
+    title: `كوب ${index + 1}`,
+    price: index + 1,
+  }));
+
+  it('continues the order on the page that crosses their end', async () => {
+    await importProducts(...cups);
+    const pageSize = 7;
+    const page = Math.ceil(LEADING_DOCUMENT_COUNT / pageSize);
+
+    const titles = await searchTitles('كوب', { sort: 'price_asc', page, pageSize });
+
+    const expectedCups = cups.slice((page - 1) * pageSize, page * pageSize);
+    expect(titles).toEqual(expectedCups.map(({ title }) => title));
+  });
+
+  it('ranks a product that lies beyond them before the accessories among them', async () => {
+    const cases = cups.map(({ title }) => ({ title: `جراب ايفون ${title}` }));
+    await importProducts(...cases, { title: 'ابل ايفون 16', inStock: false });
+
+    expect(await searchTitles('ايفون', { pageSize: 1 })).toEqual(['ابل ايفون 16']);
+  });
+});
+
+describe('indexing', () => {
+  it('lets a store import words that an unfinished import of another store also adds', async () => {
+    await importItems(context, [{ title: 'مصباح' }], { storeId: 'other' });
+    async function* readRows() {
+      // More rows than one batch, so that the first batch is indexed before the feed ends.
+      for (let rowNumber = 1; rowNumber <= 5000; rowNumber += 1) {
+        yield {
+          rowNumber,
+          item: createFeedItem({ externalId: `sku-${rowNumber}`, title: KETTLE }),
+        };
+      }
+      await importItems(context, [{ title: KETTLE }], { storeId: 'other' });
+    }
+
+    const result = await importItems(context, [], { openRows: readRows });
+
+    expect(result.importedCount).toBe(5000);
+  });
+
+  it('rebuilds the index from the stored titles', async () => {
+    await importProducts(KETTLE);
+    await context.database.update(searchDocuments).set({ lexemes: '' });
+
+    await reindexAllTitles(context.database);
+
+    expect(await searchTitles('ابريق')).toEqual([KETTLE]);
+  });
+
   it('finds a product by its new title', async () => {
     await importProducts('كوب ورق');
     await importProducts('كوب زجاج');

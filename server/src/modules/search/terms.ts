@@ -21,8 +21,7 @@ export function isStopWord({ word, concept }: Term): boolean {
 }
 
 /** Reads the term that starts at `word`, preferring the longest known spelling. */
-function readTerm(word: string, nextStems: string[]): Term {
-  const stem = toStem(word);
+function readTerm(word: string, [stem = word, ...nextStems]: string[]): Term {
   // للابتوب is ل and لابتوب, although it looks like لل and ابتوب.
   const remainder = word.startsWith('لل') ? word.slice(1) : word.replace(PREPOSITION, '');
   const reading = [stem, remainder].find((candidate) => SPELLING_STEMS.has(candidate));
@@ -42,7 +41,7 @@ export function parseTerms(words: string[]): Term[] {
   let nextIndex = 0;
   for (const [index, word] of words.entries()) {
     if (index < nextIndex) continue;
-    const term = readTerm(word, stems.slice(index + 1, index + MAX_SPELLING_WORD_COUNT));
+    const term = readTerm(word, stems.slice(index, index + MAX_SPELLING_WORD_COUNT));
     terms.push(term);
     nextIndex = index + term.stems.length;
   }

@@ -1,4 +1,4 @@
-import { completeConcept } from './concepts.js';
+import { completeConcept, findConcept } from './concepts.js';
 import { findMainItem, isStopWord, listWordLexemes, parseTerms, type Term } from './terms.js';
 import { ARTICLE } from './words.js';
 
@@ -17,6 +17,8 @@ export interface TextQuery {
   /** What the shopper asks for, in the title's subject. */
   subject: string;
   wordCount: number;
+  /** Whether the query is only the first two letters of a word, where a whole word is chance. */
+  isUnfinished: boolean;
 }
 
 const LOOKUP_TERM_COUNT = 3;
@@ -90,5 +92,6 @@ export function buildTextQuery(words: string[]): TextQuery {
     literal: joinAll(allTerms.flatMap(listWordLexemes).map((lexeme) => toOperand(lexeme))),
     subject: joinAny(buildOperands(soughtItem ? [soughtItem] : terms, 'A')),
     wordCount: words.length,
+    isUnfinished: /^\p{L}{1,2}$/u.test(words.join(' ')) && !findConcept(words),
   };
 }

@@ -5,7 +5,7 @@ const WORD = /[ء-ي]+|[^\P{L}ء-ي]+|\p{N}+/gu;
 /** As in Galaxy S25+, and not in 8+8GB. */
 const MODEL_PLUS_SIGN = /(?<=[a-z\d])\+(?=[\s,،)]|$)/g;
 /** PostgreSQL refuses a lexeme over 2,046 bytes. No real word is this long. */
-const TRUNCATED_WORD = /^.{1,40}/u;
+const MAX_WORD_LENGTH = 40;
 
 export const ARTICLE = /^(?:[وب]?ال|و?لل)/;
 const MIN_STEM_LENGTH = 2;
@@ -16,7 +16,9 @@ const FALSE_ARTICLE =
 /** Returns the normalized words of `text`, with their articles. */
 export function splitWords(text: string): string[] {
   const words = normalizeText(text).replace(MODEL_PLUS_SIGN, ' plus').match(WORD) ?? [];
-  return words.flatMap((word) => TRUNCATED_WORD.exec(word) ?? []);
+  return words.map((word) =>
+    word.length > MAX_WORD_LENGTH ? [...word].slice(0, MAX_WORD_LENGTH).join('') : word,
+  );
 }
 
 /** Removes attached articles: الالعاب gives العاب, which stays as it is. */

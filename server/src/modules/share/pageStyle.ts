@@ -47,7 +47,7 @@ h2 { font-size: 1rem; }
 .tile .icon { width: 72px; height: 72px; fill: #b4bbe0; }
 .price { font-size: 1.875rem; line-height: 1.3; }
 s { padding-inline: 2px; color: var(--secondary); text-decoration: none;
-  background: linear-gradient(to top right, transparent calc(50% - 1px), var(--negative) 50%,
+  background: linear-gradient(to bottom right, transparent calc(50% - 1px), var(--negative) 50%,
     transparent calc(50% + 1px)) center / 100% 45% no-repeat; }
 .label { padding: 2px 10px; border-radius: 8px; background: var(--neutral-tint);
   color: var(--secondary); font-size: .8125rem; font-weight: 700; }

@@ -100,13 +100,13 @@ export function renderProductPage(product: Product, chart: PriceChart, market: M
       </p>
       <h1>${title}</h1>
       ${renderPrices(product, market)} ${renderStatus(product, market)}
-      <a class="button primary" href="${buyUrl}" rel="nofollow sponsored noopener">
-        اشترِ من ${store.name}
-      </a>
       ${
         isAffiliate &&
         html`<p class="note centered">قد يكون هذا رابطًا بعمولة، ولا يغيّر السعر عليك.</p>`
       }
+      <a class="button primary" href="${buyUrl}" rel="nofollow sponsored noopener">
+        اشترِ من ${store.name}
+      </a>
       <a class="button" href="laqta://product/${id}">افتح في تطبيق لقطة</a>
     </article>
     ${renderChartCard(chart, market)}`;

@@ -7,7 +7,7 @@ import { unwrapQueryError } from '../../lib/logger.js';
 import { clearPushTokens } from '../devices/devices.js';
 import { toInboxItem } from '../inbox/notification.js';
 import { PUSH_TASK_NAME } from './pushJob.js';
-import { PUSH_QUEUES, setPushStatus, type PendingPush, type PushQueue } from './pushQueues.js';
+import { PUSH_QUEUES, setPushStatus, type PendingPush } from './pushQueues.js';
 import type { PushMessage, PushSender } from './pushSender.js';
 
 export const PUSH_BATCH_SIZE = 500;
@@ -60,22 +60,21 @@ async function sendPushes(
   return sendablePushes.filter(({ token }) => !invalidTokens.includes(token)).map(({ id }) => id);
 }
 
-/** Returns false when the queue is empty or another worker is delivering. */
-function deliverNextBatch(
-  context: Context,
-  sender: PushSender | undefined,
-  queue: PushQueue,
-): Promise<boolean> {
+/** Returns false when nothing is pending or another worker is delivering. */
+function deliverNextBatch(context: Context, sender: PushSender | undefined): Promise<boolean> {
   return context.database.transaction(async (transaction) => {
     if (!(await tryLockDelivery(transaction))) return false;
-    const pushes = await queue.listPending(transaction, PUSH_BATCH_SIZE);
-    if (pushes.length === 0) return false;
+    for (const queue of PUSH_QUEUES) {
+      const pushes = await queue.listPending(transaction, PUSH_BATCH_SIZE);
+      if (pushes.length === 0) continue;
 
-    const acceptedIds = sender ? await sendPushes(context, transaction, sender, pushes) : [];
-    const skippedIds = pushes.map(({ id }) => id).filter((id) => !acceptedIds.includes(id));
-    await setPushStatus(transaction, queue, acceptedIds, 'accepted');
-    await setPushStatus(transaction, queue, skippedIds, 'skipped');
-    return true;
+      const acceptedIds = sender ? await sendPushes(context, transaction, sender, pushes) : [];
+      const skippedIds = pushes.map(({ id }) => id).filter((id) => !acceptedIds.includes(id));
+      await setPushStatus(transaction, queue, acceptedIds, 'accepted');
+      await setPushStatus(transaction, queue, skippedIds, 'skipped');
+      return true;
+    }
+    return false;
   });
 }
 
@@ -83,19 +82,18 @@ function deliverNextBatch(
 export async function deliverPendingPushes(
   context: Context,
   sender: PushSender | undefined,
+  signal?: AbortSignal,
 ): Promise<void> {
-  for (const queue of PUSH_QUEUES) {
-    let hasPushes = true;
-    while (hasPushes) hasPushes = await deliverNextBatch(context, sender, queue);
-  }
+  let hasPushes = true;
+  while (hasPushes && !signal?.aborted) hasPushes = await deliverNextBatch(context, sender);
 }
 
 /** Without a `sender`, pending pushes are marked skipped and their items reach the inbox only. */
 export function createPushTasks(context: Context, sender: PushSender | undefined): TaskList {
   return {
-    [PUSH_TASK_NAME]: async () => {
+    [PUSH_TASK_NAME]: async (_payload, { abortSignal }) => {
       try {
-        await deliverPendingPushes(context, sender);
+        await deliverPendingPushes(context, sender, abortSignal);
       } catch (error) {
         // graphile-worker logs and stores the message, where Drizzle would quote push tokens.
         throw unwrapQueryError(error);

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import type { InboxEntry } from '@/services/inboxRepository';
 
@@ -6,21 +6,14 @@ import { useServices } from './useServices';
 
 export const INBOX_QUERY_KEY = ['inbox'];
 
-export function useInbox(): UseQueryResult<InboxEntry[]> {
+const NO_ENTRIES: InboxEntry[] = [];
+
+/** Newest first. */
+export function useInbox(): InboxEntry[] {
   const { inbox } = useServices();
-  return useQuery({ queryKey: INBOX_QUERY_KEY, queryFn: () => inbox.list() });
+  return useQuery({ queryKey: INBOX_QUERY_KEY, queryFn: () => inbox.list() }).data ?? NO_ENTRIES;
 }
 
 export function useUnreadCount(): number {
-  const { inbox } = useServices();
-  const { data: unreadCount = 0 } = useQuery({
-    queryKey: INBOX_QUERY_KEY,
-    queryFn: () => inbox.list(),
-    select: countUnread,
-  });
-  return unreadCount;
-}
-
-function countUnread(entries: InboxEntry[]): number {
-  return entries.filter((entry) => !entry.isRead).length;
+  return useInbox().filter((entry) => !entry.isRead).length;
 }

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { hasProblemCode } from '@/lib/api/errors';
 import type { Product } from '@/lib/api/types';
@@ -21,11 +22,18 @@ export function useProduct(productId: string): ProductResult {
     initialData: () =>
       findListedProduct(queryClient, productId) ??
       watchlist.store.getState().watches[productId]?.product,
+    initialDataUpdatedAt: 0,
     // A copy left from an earlier visit would take precedence over a newer card.
     gcTime: 0,
     staleTime: 0,
     persister,
   });
+  const isWatchUnavailable = useStore(
+    watchlist.store,
+    ({ watches }) => watches[productId]?.isAvailable === false,
+  );
 
-  return { ...query, isUnavailable: hasProblemCode(query.error, 'product_not_found') };
+  const isNotFound = hasProblemCode(query.error, 'product_not_found');
+  const isInitialData = query.dataUpdatedAt === 0;
+  return { ...query, isUnavailable: isNotFound || (isInitialData && isWatchUnavailable) };
 }

@@ -58,6 +58,11 @@ export function useProductPages(options: ProductPagesOptions): ProductPagesResul
 
   return {
     ...query,
+    fetchNextPage: async () => {
+      // By default the next page would cancel a running refresh, and leave old prices above it.
+      if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+      return query.fetchNextPage({ cancelRefetch: false });
+    },
     refetch: (refetchOptions) => {
       keepFirstPage(queryClient, queryHash);
       return query.refetch(refetchOptions);

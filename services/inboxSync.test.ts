@@ -72,9 +72,24 @@ describe('sync', () => {
 });
 
 describe('the background task', () => {
+  async function setUpNewItem(item: InboxItem) {
+    const { server, services } = await setUp([]);
+    await syncInbox(services);
+    server.data.inboxItems.push(item);
+    return services;
+  }
+
+  test('does not repeat past alerts after the loss of the database', async () => {
+    const { services } = await setUp([buildInboxItem()]);
+
+    await notifyOfNewItems(services);
+
+    expect(services.push.localNotifications).toEqual([]);
+  });
+
   test('notifies of an alert once', async () => {
     const item = buildInboxItem();
-    const { services } = await setUp([item]);
+    const services = await setUpNewItem(item);
 
     await notifyOfNewItems(services);
     await notifyOfNewItems(services);
@@ -83,7 +98,7 @@ describe('the background task', () => {
   });
 
   test('skips an alert that the open app has already fetched', async () => {
-    const { services } = await setUp([buildInboxItem()]);
+    const services = await setUpNewItem(buildInboxItem());
     await syncInbox(services);
 
     await notifyOfNewItems(services);
@@ -102,7 +117,7 @@ describe('the background task', () => {
   ] as const)(
     'raises $count for $type: broadcast $isBroadcast, pushed $isPushed, digest $isDigestEnabled',
     async ({ isDigestEnabled, count, ...itemFields }) => {
-      const { services } = await setUp([buildInboxItem(itemFields)]);
+      const services = await setUpNewItem(buildInboxItem(itemFields));
       await services.device.setDigestEnabled(isDigestEnabled);
 
       await notifyOfNewItems(services);

@@ -22,7 +22,10 @@ export function syncInbox({ api, device, inbox }: AppServices): Promise<InboxIte
 /** Syncs the inbox, and raises a local notification for each new item that no push announced. */
 export async function notifyOfNewItems(services: AppServices): Promise<void> {
   const isDigestEnabled = await services.device.getDigestEnabled();
+  const isFirstSync = (await services.inbox.getNextSince()) === undefined;
   const newItems = await syncInbox(services);
+  // After the loss of the database, a first sync returns every past alert.
+  if (isFirstSync) return;
 
   for (const item of newItems) {
     const isSubscribed = !item.isBroadcast || (item.type === 'deal' && isDigestEnabled);

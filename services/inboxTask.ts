@@ -11,7 +11,8 @@ const MINIMUM_INTERVAL_MINUTES = 60;
 /** Call while the entry point loads: the system runs the task without rendering the app. */
 export function registerInboxTask(services: AppServices): Promise<void> {
   defineTask(TASK_NAME, () =>
-    notifyOfNewItems(services).then(
+    // A watch made offline starts to alert without the shopper opening the app again.
+    Promise.all([services.watchlist.sendQueue(), notifyOfNewItems(services)]).then(
       () => BackgroundTaskResult.Success,
       () => BackgroundTaskResult.Failed,
     ),

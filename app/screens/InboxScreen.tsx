@@ -25,12 +25,12 @@ import type { InboxEntry } from '@/services/inboxRepository';
 
 export function InboxScreen(): ReactElement {
   const navigation = useNavigation();
-  const { data: entries } = useInbox();
+  const entries = useInbox();
   const unreadCount = useUnreadCount();
   const sync = useInboxSync();
   const { markAllRead } = useInboxActions();
   const now = useCurrentTime();
-  const rows = useMemo(() => insertDayHeadings(entries ?? [], now), [entries, now]);
+  const rows = useMemo(() => insertDayHeadings(entries, now), [entries, now]);
 
   return (
     <Screen>

@@ -37,11 +37,18 @@ export function SwipeableCard({
 }: SwipeableCardProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The release that ends a swipe must not also count as a press.
+  const isSwipingRef = useRef(false);
 
   async function removeCard(): Promise<void> {
     await onRemove();
     // The list reuses this component for another item.
     swipeableRef.current?.reset();
+    isSwipingRef.current = false;
+  }
+
+  function handlePress(): void {
+    if (!isSwipingRef.current) onPress();
   }
 
   return (
@@ -60,13 +67,15 @@ export function SwipeableCard({
       )}
       leftThreshold={REMOVE_THRESHOLD}
       overshootLeft={false}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableOpen={() => void removeCard()}
       containerStyle={styles.container}
     >
       <Card style={styles.card}>
         <AppPressable
           aria-label={label}
-          onPress={onPress}
+          onPress={handlePress}
           accessibilityActions={[{ name: 'remove', label: removeLabel }]}
           onAccessibilityAction={() => void removeCard()}
           style={styles.content}

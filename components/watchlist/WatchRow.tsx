@@ -59,6 +59,7 @@ export const WatchRow = memo(function WatchRow({ watch }: { watch: Watch }): Rea
     >
       <ProductImage
         url={product.imageUrls[0]}
+        categoryId={product.categoryId}
         size={WATCH_IMAGE_SIZE}
         style={!isAvailable && styles.dimmedImage}
       />

@@ -6,6 +6,7 @@ import Animated, {
   interpolate,
   type SharedValue,
   useAnimatedStyle,
+  useReducedMotion,
   withTiming,
 } from 'react-native-reanimated';
 
@@ -21,12 +22,15 @@ interface RangeTransitionProps {
   children: ReactNode;
 }
 
-/** Zooms the time axis about today. withTiming skips to the end if the OS asks for reduced motion. */
+/** Zooms the time axis about today. */
 export function RangeTransition({
   dayCount,
   visibleDayCount,
   children,
 }: RangeTransitionProps): ReactElement {
+  // withTiming would skip the animation by itself, but only after one zoomed frame.
+  const isMotionReduced = useReducedMotion();
+
   useEffect(() => {
     const previousDayCount = visibleDayCount.get();
     visibleDayCount.set(clamp(previousDayCount, dayCount / MAX_ZOOM, dayCount * MAX_ZOOM));
@@ -41,7 +45,9 @@ export function RangeTransition({
     };
   });
 
-  return <Animated.View style={[styles.layer, zoomStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[styles.layer, !isMotionReduced && zoomStyle]}>{children}</Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import type { Market } from '../../../lib/market.js';
 import { MAX_FIELD_LENGTH } from '../limits.js';
 import { isMarketCurrency } from '../values/currency.js';
 import { InvalidValueError, quoteValue } from '../values/invalidValue.js';
+import { memoizeParser } from '../values/memoize.js';
 import { toLookupKey } from '../values/text.js';
 
 export interface FileFormat<Field extends string> {
@@ -35,11 +36,14 @@ export interface RowParser<Field extends string> {
   end(): RawRow<Field>[];
 }
 
+// An XML feed has a layout for each combination of optional elements.
+const toNameKey = memoizeParser(toLookupKey);
+
 /** Returns the keys of `g:price (SAR)`: `gprice` and `price`. */
 function toColumnKeys(name: string, market: Market): string[] {
   const [, bareName = name, unit = ''] = /^([^(]+)\(([^(]+)\)$/.exec(name) ?? [];
   const fullName = unit !== '' && isMarketCurrency(unit, market) ? bareName : name;
-  return [toLookupKey(fullName), toLookupKey(fullName.replace(/^\w+:/, ''))];
+  return [toNameKey(fullName), toNameKey(fullName.replace(/^\w+:/, ''))];
 }
 
 export function createLayout<Field extends string>(
@@ -49,7 +53,7 @@ export function createLayout<Field extends string>(
 ): Layout<Field> {
   const keysByIndex = names.map((name) => toColumnKeys(name, market));
   const findIndexes = (knownName: string): number[] => {
-    const knownKey = toLookupKey(knownName);
+    const knownKey = toNameKey(knownName);
     return keysByIndex.flatMap((keys, index) => (keys.includes(knownKey) ? [index] : []));
   };
   const entries = Object.entries<readonly string[]>(columnNames).map(([field, knownNames]) => [

@@ -31,12 +31,16 @@ describe('parseMarketDate', () => {
     expect(parseMarketDate(text, RIYADH)).toBe('2027-01-31');
   });
 
-  it.each(['2027-02-30', '1448-07-15', '31/01/27', '46418', '2027-01-31 25:00', 'tomorrow'])(
+  it.each(['2027-02-30', '1448-07-15', '31/01/27', '2027-01-31 25:00', 'tomorrow'])(
     'rejects %j',
     (text) => {
       expect(() => parseMarketDate(text, RIYADH)).toThrow('is not a Gregorian date');
     },
   );
+
+  it("rejects a spreadsheet's day number and names the fix", () => {
+    expect(() => parseMarketDate('46418', RIYADH)).toThrow('format the column');
+  });
 
   it('rejects 01/02/2027 as ambiguous and names the option', () => {
     expect(() => parseMarketDate('01/02/2027', RIYADH)).toThrow('--date-order');

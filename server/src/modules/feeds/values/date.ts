@@ -41,6 +41,8 @@ const DATE_AND_TIME =
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d\d?)([-/.])(\d\d?)\2(\d{4})$/;
+// The number of days since 1900 or since 1904, depending on the workbook.
+const SPREADSHEET_SERIAL = /^\d{5}(?:[.,]\d+)?$/;
 const DAY_THEN_MONTH_NAME = /^(?<day>\d\d?)[ -](?<month>\D+?)[ ,-]+(?<year>\d{4})$/;
 const MONTH_NAME_THEN_DAY = /^(?<month>\D+) (?<day>\d\d?),? (?<year>\d{4})$/;
 
@@ -78,6 +80,13 @@ function parseCalendarDate(text: string, dateOrder: DateOrder | undefined): Mark
     const [first, second, year] = [Number(yearLast[1]), Number(yearLast[3]), Number(yearLast[4])];
     const order = dateOrder ?? inferDateOrder(first, yearLast[2] ?? '', second);
     return order === 'day-first' ? buildDate(year, second, first) : buildDate(year, first, second);
+  }
+
+  if (SPREADSHEET_SERIAL.test(text)) {
+    throw new InvalidValueError(
+      'invalid_date',
+      "is a spreadsheet's day number; format the column as YYYY-MM-DD",
+    );
   }
 
   const named = (DAY_THEN_MONTH_NAME.exec(text) ?? MONTH_NAME_THEN_DAY.exec(text))?.groups;

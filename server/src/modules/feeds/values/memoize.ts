@@ -1,5 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
+import { copyText } from './text.js';
+
 const MAX_CACHED_CHARACTERS = 1_000_000;
 
 /** Caches a parser of text that repeats from row to row, such as categories and dates. */
@@ -12,8 +14,9 @@ export function memoizeParser<Value>(parse: (text: string) => Value): (text: str
   return (text) => {
     let entry = cache.get(text);
     if (!entry) {
-      entry = { value: parse(text) };
-      cache.set(text, entry);
+      const key = copyText(text);
+      entry = { value: parse(key) };
+      cache.set(key, entry);
     }
     return entry.value;
   };

@@ -51,6 +51,7 @@ describe('parsePrice', () => {
     ['100 200.5.1', 'invalid_price'],
     ['1e400', 'invalid_price'],
     ['99999999999', 'invalid_price'],
+    ['#DIV/0!', 'invalid_price'],
     ['NaN', 'invalid_price'],
   ])('rejects %j in SAR as %s', (text, code) => {
     expect(() => parsePrice(text, SAR)).toThrow(expect.objectContaining({ code }));

@@ -5,7 +5,7 @@ import { InvalidValueError } from './invalidValue.js';
 import { normalizeSymbols } from './text.js';
 
 const MAX_PRICE_LENGTH = 80;
-const PRICE = /^(\D*)(\d(?:[\d.,٬' ]*\d)?(?:e[+-]?\d+)?)(\D*)$/i;
+const PRICE = /^([^\d#]*)(\d(?:[\d.,٬' ]*\d)?(?:e[+-]?\d+)?)(\D*)$/i;
 const PRICE_RANGE = /\d\D*(?:[-–—~/]|to|إلى|الى)\D*\d/i;
 const NEGATIVE_SIGN = /[-−–(]/;
 const SIMPLE_NUMBER = /^(\d+)(?:\.(\d\d?))?$/;

@@ -17,6 +17,11 @@ const HTML_TAGS = /<\/?(?:a|b|br|div|em|font|h\d|i|p|span|strong|sub|sup|u)(?:[\
 // Most titles hold only these characters, and testing for them is faster than cleaning.
 const NEEDS_CLEANING = /[^ -%'-;=-~،ء-ي]| {2}/;
 
+/** For text that outlives its row: V8 keeps a whole chunk of the file alive for one substring. */
+export function copyText(text: string): string {
+  return Buffer.from(text).toString();
+}
+
 /** Maps digits of any script and width to ASCII, and removes invisible characters. */
 export function normalizeSymbols(text: string): string {
   if (!NON_ASCII.test(text)) return text;
@@ -75,15 +80,14 @@ export function parseId(text: string): string {
       'was rounded by a spreadsheet; format the column as text',
     );
   }
-  // A copy, because V8 keeps a substring's whole chunk alive while a rejection holds the id.
-  return Buffer.from(id).toString();
+  return copyText(id);
 }
 
 const GTIN_LENGTH = 14;
 
 /** Returns the GTIN padded to 14 digits, or null for other text and for fillers such as 00000000. */
 export function parseGtin(text: string): string | null {
-  const digits = normalizeSymbols(text).replace(/[ -]|\.0$/g, '');
+  const digits = normalizeSymbols(text).replace(/[ ,-]|\.0$/g, '');
   const isGtin = /^\d{8,14}$/.test(digits) && !/^(\d)\1+$/.test(digits);
   return isGtin ? digits.padStart(GTIN_LENGTH, '0') : null;
 }

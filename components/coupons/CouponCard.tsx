@@ -10,7 +10,7 @@ import { COUPON_STRINGS } from '@/constants/strings/coupons';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { type Coupon } from '@/lib/api/types';
 import { applyRtlBase } from '@/lib/format/bidi';
-import { localizeDigits } from '@/lib/format/digits';
+import { formatCouponDescription } from '@/lib/format/couponDescription';
 
 import { CouponCode } from './CouponCode';
 import { Perforation } from './Perforation';
@@ -26,7 +26,6 @@ export function CouponCard({ coupon, now, isHighlighted }: CouponCardProps): Rea
 
   return (
     <Card style={styles.card}>
-      {isHighlighted && <View style={styles.highlight} />}
       <View accessible style={styles.offer}>
         <StoreLogo store={coupon.store} size={46} />
         <View style={styles.texts}>
@@ -38,11 +37,12 @@ export function CouponCard({ coupon, now, isHighlighted }: CouponCardProps): Rea
               <Label text={COUPON_STRINGS.highlighted} tone="accent" icon="notifications" />
             )}
           </View>
-          <AppText weight="semibold">{applyRtlBase(localizeDigits(coupon.descriptionAr))}</AppText>
+          <AppText weight="semibold">{formatCouponDescription(coupon.descriptionAr)}</AppText>
         </View>
       </View>
       <Perforation />
       <CouponCode coupon={coupon} now={now} />
+      {isHighlighted && <View style={styles.highlight} />}
     </Card>
   );
 }
@@ -52,6 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
   highlight: {
     position: 'absolute',
     inset: 0,
+    pointerEvents: 'none',
     borderWidth: 2,
     borderColor: colors.accentFill,
     borderRadius: RADIUS.card,

@@ -44,5 +44,5 @@ export function MissingCouponBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
+  banner: { paddingHorizontal: SPACING.lg, borderRadius: 0 },
 });

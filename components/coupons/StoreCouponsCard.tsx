@@ -8,8 +8,7 @@ import { Card } from '@/components/common/Card';
 import { SPACING } from '@/constants/layout';
 import { COUPON_STRINGS } from '@/constants/strings/coupons';
 import { useCoupons } from '@/hooks/useCoupons';
-import { applyRtlBase } from '@/lib/format/bidi';
-import { localizeDigits } from '@/lib/format/digits';
+import { formatCouponDescription } from '@/lib/format/couponDescription';
 
 import { CouponCode } from './CouponCode';
 import { Perforation } from './Perforation';
@@ -38,7 +37,7 @@ export function StoreCouponsCard({ storeId }: { storeId: string }): ReactElement
         <Fragment key={coupon.id}>
           <Perforation />
           <AppText weight="semibold" style={styles.description}>
-            {applyRtlBase(localizeDigits(coupon.descriptionAr))}
+            {formatCouponDescription(coupon.descriptionAr)}
           </AppText>
           <CouponCode coupon={coupon} now={now} />
         </Fragment>

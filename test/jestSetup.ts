@@ -42,3 +42,6 @@ jest.setTimeout(60_000);
 
 // react-query notifies components from a timer, outside any `act` call of the test.
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// As in the app, where no icon is mounted before its font has loaded.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

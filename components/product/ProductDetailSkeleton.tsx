@@ -10,7 +10,7 @@ import { GALLERY_OVERLAP } from './ProductGallery';
 export function ProductDetailSkeleton(): ReactElement {
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock height={204} radius={0} />
+      <SkeletonBlock height={188} radius={0} />
       <View style={styles.sections}>
         <Card style={styles.card}>
           <SkeletonBlock width="40%" height={32} />

@@ -69,7 +69,7 @@ export function ProductList({
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={products.length > 0 ? <ProductListFooter query={query} /> : null}
       onEndReached={requestNextPage}
-      onEndReachedThreshold={1.5}
+      onEndReachedThreshold={1}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       // Otherwise the list follows its first visible card when a refresh or a new sort moves it.
       maintainVisibleContentPosition={{ disabled: true }}

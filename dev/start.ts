@@ -4,14 +4,18 @@ import { concurrently } from 'concurrently';
 
 const DEFAULT_METRO_PORT = '8081';
 
+// Expo's types make every environment variable `any`.
+const environment: Record<string, string | undefined> = process.env;
+const apiPort = environment.PORT;
+const metroPort = environment.RCT_METRO_PORT || DEFAULT_METRO_PORT;
+
 function getExpoEnvironment(): Record<string, string> {
-  const { PORT } = process.env;
   return {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     // Headless mode skips the download of React Native DevTools, but also the QR code and the keys.
     ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
-    ...(PORT && { EXPO_PUBLIC_API_URL: `http://localhost:${PORT}` }),
+    ...(apiPort && { EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}` }),
   };
 }
 
@@ -20,7 +24,6 @@ if (!existsSync('server/node_modules')) {
   process.exit(1);
 }
 
-const metroPort = process.env.RCT_METRO_PORT || DEFAULT_METRO_PORT;
 console.log(`Browser preview: http://localhost:${metroPort}`);
 
 const { result } = concurrently(
@@ -28,7 +31,7 @@ const { result } = concurrently(
     { command: 'node --import tsx dev/main.ts {@}', cwd: 'server' },
     {
       command: `expo start dev --dev-client --port ${metroPort}`,
-      env: { ...getExpoEnvironment(), ...process.env },
+      env: { ...getExpoEnvironment(), ...environment },
     },
   ],
   {

@@ -9,7 +9,7 @@ export const PLACEHOLDER_ORIGIN = 'http://development-server.example';
  * address that can change between starts.
  */
 export const substituteRequestOrigin: RequestHandler = (request, response, next) => {
-  const { origin } = new URL(`${request.protocol}://${request.host}`);
+  const origin = URL.parse(`${request.protocol}://${request.host}`)?.origin ?? PLACEHOLDER_ORIGIN;
   const send = response.send.bind(response);
   response.send = (body: unknown) =>
     send(typeof body === 'string' ? body.replaceAll(PLACEHOLDER_ORIGIN, origin) : body);

@@ -1,4 +1,4 @@
-import { eq, gte } from 'drizzle-orm';
+import { eq, gte, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { priceIntervals, products } from '../../src/db/schema/products.js';
@@ -92,6 +92,19 @@ describe('findSeedConflict', () => {
     await addStore(context, { id: 'real-store' });
 
     expect(await findSeedConflict(context)).toContain('real-store');
+  });
+
+  it("names an operator's store that has a demo store's id", async () => {
+    await context.database.execute(sql`drop table if exists demo_loads`);
+    await addStore(context, { id: 'madar' });
+
+    expect(await findSeedConflict(context)).toContain('madar');
+  });
+
+  it('finds none after a load', async () => {
+    await seedDemoCatalog(context, sampleListings);
+
+    expect(await findSeedConflict(context)).toBeNull();
   });
 
   it('names a currency other than the riyal', async () => {

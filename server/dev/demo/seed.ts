@@ -21,7 +21,11 @@ export async function findSeedConflict({ database, market }: Context): Promise<s
   if (market.currency !== DEMO_CURRENCY) {
     return `its prices are in ${DEMO_CURRENCY}, and MARKET_CURRENCY is ${market.currency}`;
   }
-  const demoStoreIds = DEMO_STORES.map(({ id }) => id);
+  // Before the first load, even a store with a demo store's id is the operator's own.
+  const { rowCount } = await database.execute(
+    sql`select from pg_tables where tablename = 'demo_loads'`,
+  );
+  const demoStoreIds = rowCount ? DEMO_STORES.map(({ id }) => id) : [];
   const [otherStore] = await database
     .select({ id: stores.id })
     .from(stores)

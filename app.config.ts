@@ -7,11 +7,9 @@ const BRAND_NAVY = '#151D4F';
 const BRAND_ORANGE = '#F97316';
 
 // docs/release.md describes these settings.
-const {
-  APP_LINK_HOST: linkHost,
-  GOOGLE_SERVICES_JSON: androidFirebaseFile,
-  GOOGLE_SERVICES_PLIST: iosFirebaseFile,
-} = process.env;
+const linkHost = process.env.APP_LINK_HOST;
+const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
+const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST;
 
 if (Boolean(androidFirebaseFile) !== Boolean(iosFirebaseFile)) {
   throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST, or neither');

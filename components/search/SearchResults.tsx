@@ -36,6 +36,7 @@ export function SearchResults({
   const results = useSearchResults(query, filters);
   const isOffline = useIsOffline();
   const { category, sort, isGenuineOnly } = filters;
+  const isEmpty = results.data?.length === 0;
   const isFiltered = category !== null || isGenuineOnly;
 
   // Results that have loaded stay readable without a connection.
@@ -44,6 +45,16 @@ export function SearchResults({
   function clearFilters(): void {
     onFiltersChange({ sort, category: null, isGenuineOnly: false });
   }
+
+  const filterBar = (
+    <FilterBar
+      isGenuineOnly={isGenuineOnly}
+      onGenuineOnlyChange={(value) => onFiltersChange({ ...filters, isGenuineOnly: value })}
+      sort={sort}
+      sortOptions={SEARCH_SORTS}
+      onSortChange={(value) => onFiltersChange({ ...filters, sort: value })}
+    />
+  );
 
   const emptyState = (
     <>
@@ -75,15 +86,7 @@ export function SearchResults({
       <ProductList
         query={results}
         filterKey={[query, category, sort, isGenuineOnly].join()}
-        header={
-          <FilterBar
-            isGenuineOnly={isGenuineOnly}
-            onGenuineOnlyChange={(value) => onFiltersChange({ ...filters, isGenuineOnly: value })}
-            sort={sort}
-            sortOptions={SEARCH_SORTS}
-            onSortChange={(value) => onFiltersChange({ ...filters, sort: value })}
-          />
-        }
+        header={isEmpty && !isGenuineOnly ? undefined : filterBar}
         emptyState={emptyState}
       />
     </>

@@ -1,0 +1,11 @@
+// Expo types every other variable as `any`. docs/release.md describes these.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_SUPPORT_URL?: string;
+    APP_LINK_HOST?: string;
+    GOOGLE_SERVICES_JSON?: string;
+    GOOGLE_SERVICES_PLIST?: string;
+    CHROMIUM_PATH?: string;
+  }
+}

@@ -7,14 +7,14 @@ import { formatPrice, parsePrice } from './format/prices';
 const SUGGESTED_REDUCTION_PERCENTS = [5, 10, 20];
 const MAX_SUGGESTION_COUNT = 3;
 
-export interface PriceChange {
+interface PriceChange {
   direction: 'down' | 'up' | 'none';
   text: string;
   /** For screen readers. */
   description: string;
 }
 
-export interface TargetSuggestion {
+interface TargetSuggestion {
   label: string;
   price: number;
 }

@@ -3,8 +3,8 @@ import dayjs from 'dayjs';
 import type { InboxItem } from '@/lib/api/types';
 import type { Database } from '@/lib/database/database';
 
-export const INBOX_RETENTION_DAYS = 90;
-export const MAX_INBOX_ITEM_COUNT = 500;
+const INBOX_RETENTION_DAYS = 90;
+const MAX_INBOX_ITEM_COUNT = 500;
 
 export interface InboxEntry extends InboxItem {
   isRead: boolean;

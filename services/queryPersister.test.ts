@@ -1,3 +1,4 @@
+import type { FetchQueryOptions } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import { createDatabase } from '@/lib/database/database';
@@ -11,7 +12,8 @@ async function saveQueries(responses: unknown[]) {
   const persister = createQueryPersister(database);
   const queryClient = createQueryClient();
   for (const [index, data] of responses.entries()) {
-    await queryClient.fetchQuery({ queryKey: [index], queryFn: () => data, persister });
+    const options: FetchQueryOptions = { queryKey: [index], queryFn: () => data, persister };
+    await queryClient.fetchQuery(options);
   }
   queryClient.clear();
 

@@ -29,7 +29,7 @@ export function takeFirstPages<Page>(data: InfiniteData<Page>, count: number): I
   return { pages: data.pages.slice(0, count), pageParams: data.pageParams.slice(0, count) };
 }
 
-export function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data;
 }
 

@@ -9,7 +9,7 @@ import type { Device } from './device';
 import { deleteWatch, fetchWatches, putWatch } from './watchApi';
 import type { StoredWatches, WatchChange, WatchRepository } from './watchRepository';
 
-export interface WatchlistState extends StoredWatches {
+interface WatchlistState extends StoredWatches {
   /** What the shopper sees, by product id: the mirror with the queue applied. */
   watches: Record<string, Watch>;
 }

@@ -4,7 +4,7 @@ import type { SqliteDriver } from '@/lib/database/database';
 
 const sqlJsLoading = initSqlJs();
 
-export interface SqlJsDriver extends SqliteDriver {
+interface SqlJsDriver extends SqliteDriver {
   /** The phone's disk: a database stays here when it is closed, or the app restarts. */
   files: Map<string, Database>;
   writeFile(name: string, bytes: Uint8Array): Promise<void>;

@@ -10,6 +10,7 @@ import { DISCOUNT_STATUSES } from '../../src/modules/pricing/discount.js';
 import { addStore } from '../../test/catalogFactories.js';
 import { createTestApi } from '../../test/testApi.js';
 import { setUpTestContext } from '../../test/testContext.js';
+import { DEMO_STORES } from './content/stores.js';
 import { listListings } from './listings.js';
 import { findSeedConflict, seedDemoCatalog } from './seed.js';
 
@@ -30,7 +31,7 @@ function listAvailableIntervals() {
     .orderBy(products.externalId, startDate);
 }
 
-describe('seedDemoCatalog', () => {
+describe('seedDemoCatalog', { timeout: 180_000 }, () => {
   it('loads 3,000 or more deals, with every discount status in every category', async () => {
     await seedDemoCatalog(context);
 
@@ -69,6 +70,18 @@ describe('seedDemoCatalog', () => {
         ).toBeLessThanOrEqual(15);
       }
     }
+  });
+
+  it("opens Deals with one card per store, in each store's lead status", async () => {
+    await seedDemoCatalog(context);
+
+    const response = await createTestApi(context)
+      .get('/products')
+      .query({ pageSize: DEMO_STORES.length });
+
+    expect(response.body.items).toMatchObject(
+      DEMO_STORES.map(({ id, leadStatus }) => ({ storeId: id, discountStatus: leadStatus })),
+    );
   });
 
   it('gives a start after a week the same history as a start on each day', async () => {

@@ -4,7 +4,6 @@ import { getToday, type Context } from '../../src/context.js';
 import type { Database } from '../../src/db/client.js';
 import { products } from '../../src/db/schema/products.js';
 import { stores } from '../../src/db/schema/stores.js';
-import { groupBy } from '../../src/lib/groupBy.js';
 import type { MarketDate } from '../../src/lib/marketDate.js';
 import { announceNewCoupons, createDailyBroadcasts } from '../../src/modules/alerts/broadcasts.js';
 import { saveCoupons } from '../../src/modules/coupons/saveCoupons.js';
@@ -12,6 +11,7 @@ import { importFeed } from '../../src/modules/imports/importFeed.js';
 import { importHistory } from '../../src/modules/imports/importHistory.js';
 import { DEMO_STORES } from './content/stores.js';
 import { buildCouponRows, buildFeedRows, generateHistoryRows } from './feeds.js';
+import { moveLeadListingFirst } from './leadListing.js';
 import { listListings, type Listing } from './listings.js';
 
 const DEMO_CURRENCY = 'SAR';
@@ -90,7 +90,12 @@ export async function seedDemoCatalog(
   if (lastLoadedDate !== null && lastLoadedDate >= today) return;
 
   await database.insert(stores).values(DEMO_STORES).onConflictDoNothing();
-  const listingsByStore = groupBy(listings, ({ storeId }) => storeId);
+  const listingsByStore = new Map(
+    DEMO_STORES.map(({ id, leadStatus }) => {
+      const storeListings = listings.filter(({ storeId }) => storeId === id);
+      return [id, moveLeadListingFirst(storeListings, today, leadStatus)];
+    }),
+  );
   await importInterleavedFeeds(context, listingsByStore);
   await Promise.all(
     [...listingsByStore].map(([storeId, storeListings]) =>

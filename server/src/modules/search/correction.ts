@@ -5,19 +5,23 @@ import { isAnyOf } from '../../db/conditions.js';
 import { searchDocuments, searchWords } from '../../db/schema/search.js';
 import { findConcept, SPELLING_STEMS } from './concepts.js';
 import { documents, isSearchResult } from './matching.js';
+import { STOP_WORDS } from './terms.js';
 import { buildTextQuery, type TextQuery } from './textQuery.js';
 import { toStem } from './words.js';
 
 const ARABIC_LETTERS = [...'ابتثجحخدذرزسشصضطظعغفقكلمنهويء'];
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
-const MAX_CANDIDATE_COUNT = 30;
+const MAX_CANDIDATE_COUNT = 100;
 /** Counting stops here: any candidate with this many results is a good one. */
 const MAX_COUNTED_RESULTS = 200;
 
-/** A shorter word is one letter away from too many others, and a wrong digit is another product. */
+/** A two-letter word is one edit away from many others, so it needs a query of this many words. */
+const MIN_CONTEXT_WORD_COUNT = 4;
+
+/** A wrong digit is another product, so numbers are never corrected. */
 export function isCorrectable(word: string): boolean {
-  return /^(?:[a-z]{3,}|[ء-ي]{3,})$/.test(word);
+  return /^(?:[a-z]{2,}|[ء-ي]{2,})$/.test(word);
 }
 
 /** Returns the strings that differ from `word` by one wrong, missing, extra or swapped letter. */
@@ -52,7 +56,10 @@ async function loadVocabulary(
 
 /** Returns the copies of `words` in which one word is replaced by a known word one edit away. */
 async function listCandidates(database: Database, words: string[]): Promise<string[][]> {
-  const correctableWords = [...new Set(words)].filter(isCorrectable);
+  const correctableWords = [...new Set(words)]
+    .filter(isCorrectable)
+    .filter((word) => !STOP_WORDS.has(word))
+    .filter((word) => word.length > 2 || words.length >= MIN_CONTEXT_WORD_COUNT);
   const isKnownWord = await loadVocabulary(database, correctableWords);
   const unknownWords = correctableWords.filter((word) => !isKnownWord(word));
   // When every word is known, the mistake may have turned one word into another. A brand or
@@ -75,13 +82,13 @@ async function listCandidates(database: Database, words: string[]): Promise<stri
     .map(({ word, edit }) => words.with(words.indexOf(word), edit));
 }
 
-/** Returns the one-letter correction of `words` with the most results, if any has results. */
+/** Returns the one-letter correction of `words` with the most results, if there is one. */
 export async function correctQuery(
   database: Database,
   words: string[],
 ): Promise<TextQuery | undefined> {
   const candidates = (await listCandidates(database, words)).map(buildTextQuery);
-  if (candidates.length === 0) return undefined;
+  if (candidates.length <= 1) return candidates[0];
   const { rows } = await database.execute<{ number: number }>(sql`
     select number::integer
     from unnest(

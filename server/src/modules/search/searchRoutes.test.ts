@@ -132,6 +132,18 @@ describe('spelling correction', () => {
     expect(await searchTitles('زيت سعر')).toEqual(['زيت شعر']);
   });
 
+  it('corrects a two-letter word among three others', async () => {
+    await importProducts('لوح تقطيع خشب كبير');
+
+    expect(await searchTitles('وح تقطيع خشب كبير')).toEqual(['لوح تقطيع خشب كبير']);
+  });
+
+  it('does not correct a two-letter word alone', async () => {
+    await importProducts('لوح تقطيع');
+
+    expect(await searchTitles('وح')).toEqual([]);
+  });
+
   it('prefers the correction with the most results', async () => {
     await importProducts('مفتاح باب', 'مصباح مكتب', 'مصباح سقف');
 

@@ -11,7 +11,7 @@ export interface Term {
   hasPreposition?: boolean;
 }
 
-const STOP_WORDS = new Set('من مع في علي الي او و ل ب for with and the of'.split(' '));
+export const STOP_WORDS = new Set('من مع في علي الي او و ل ب for with and the of'.split(' '));
 
 /** A shorter remainder is too often a coincidence: بديل is not ب and ديل. */
 const PREPOSITION = /^[لبو](?=.{4})/;

@@ -24,7 +24,7 @@ export interface TextQuery {
 const LOOKUP_TERM_COUNT = 3;
 const MIN_COMPLETED_LENGTH = 3;
 
-const joinAll = (operands: string[]): string => `(${operands.join(' & ')})`;
+const joinAll = (operands: string[]): string => `(${[...new Set(operands)].join(' & ')})`;
 const joinAny = (operands: string[]): string => `(${[...new Set(operands)].join(' | ')})`;
 
 /** `labels` is `*` for a prefix and `A` for the subject. No lexeme holds a character to escape. */

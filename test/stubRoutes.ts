@@ -165,7 +165,7 @@ function createPage(products: Product[], query: StubRequest['query']): ProductPa
   return { items, page, pageSize, hasNextPage: matches.length > page * pageSize };
 }
 
-function createChart(allPoints: PricePoint[], range: ChartRange): PriceChart {
+export function createChart(allPoints: PricePoint[], range: ChartRange): PriceChart {
   const startDate =
     range === 'all'
       ? (allPoints[0]?.date ?? MARKET_TODAY)

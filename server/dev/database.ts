@@ -11,9 +11,14 @@ export function buildDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runAdminQuery(text: string, values?: string[]): Promise<pg.QueryResult> {
+/** Runs `text` in the database `databaseName`, on a connection of its own. */
+export async function runQuery(
+  databaseName: string,
+  text: string,
+  values?: string[],
+): Promise<pg.QueryResult> {
   const client = new pg.Client({
-    connectionString: buildDatabaseUrl('postgres'),
+    connectionString: buildDatabaseUrl(databaseName),
     connectionTimeoutMillis: 5000,
   });
   await client.connect();
@@ -22,6 +27,10 @@ async function runAdminQuery(text: string, values?: string[]): Promise<pg.QueryR
   } finally {
     await client.end();
   }
+}
+
+function runAdminQuery(text: string, values?: string[]): Promise<pg.QueryResult> {
+  return runQuery('postgres', text, values);
 }
 
 export async function createDatabaseIfMissing(

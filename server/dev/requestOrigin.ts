@@ -10,6 +10,8 @@ export const PLACEHOLDER_ORIGIN = 'http://development-server.example';
  */
 export const substituteRequestOrigin: RequestHandler = (request, response, next) => {
   const origin = URL.parse(`${request.protocol}://${request.host}`)?.origin ?? PLACEHOLDER_ORIGIN;
+  // A compressed body could not be searched for the placeholder.
+  request.headers['accept-encoding'] = 'identity';
   const send = response.send.bind(response);
   response.send = (body: unknown) =>
     send(typeof body === 'string' ? body.replaceAll(PLACEHOLDER_ORIGIN, origin) : body);

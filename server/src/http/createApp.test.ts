@@ -1,9 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { importItems } from '../../test/catalogFactories.js';
+import { EXTERNAL_ID, importItems, STORE_ID } from '../../test/catalogFactories.js';
 import { createTestApi } from '../../test/testApi.js';
 import { setUpTestContext } from '../../test/testContext.js';
 import { connectDatabase } from '../db/client.js';
+import { toMoney } from '../lib/money.js';
+import { importHistory } from '../modules/imports/importHistory.js';
+import { updateStore } from '../modules/stores/storeRegistry.js';
 
 const context = setUpTestContext();
 const api = createTestApi(context);
@@ -75,6 +78,32 @@ describe('a public response', () => {
     const response = await api.get('/products').set('Cache-Control', 'max-age=0');
 
     expect(response.body.items[0].currentPrice).toBe(90);
+  });
+
+  it('shows a backfill at once', async () => {
+    await importItems(context, [{ price: 100, advertisedPrice: 200 }]);
+    await api.get('/products');
+    const item = { externalId: EXTERNAL_ID, date: '2027-02-01', price: toMoney(80), inStock: true };
+    await importHistory(context, STORE_ID, [{ rowNumber: 1, item }]);
+
+    expect((await api.get('/products')).body.items[0].lowestPrice).toBe(80);
+  });
+
+  it('shows a renamed store at once', async () => {
+    await importItems(context, [{ advertisedPrice: 200 }]);
+    await api.get('/products');
+    await updateStore(context, STORE_ID, { name: 'ركن التقنية' });
+
+    expect((await api.get('/products')).body.items[0].store.name).toBe('ركن التقنية');
+  });
+
+  it('drops a store at the moment that it becomes stale', async () => {
+    await importItems(context, [{ advertisedPrice: 200 }]);
+    context.setNow('2027-03-04T09:00:00Z');
+    await api.get('/products');
+    context.setNow('2027-03-04T09:00:01Z');
+
+    expect((await api.get('/products')).body.items).toEqual([]);
   });
 
   it('is compressed when large', async () => {

@@ -1,10 +1,10 @@
-import compression from 'compression';
 import express, { type Express } from 'express';
 import { rateLimit } from 'express-rate-limit';
-import helmet from 'helmet';
+import helmet, { type HelmetOptions } from 'helmet';
 
 import type { Context } from '../context.js';
 import { createCatalogRoutes } from '../modules/catalog/catalogRoutes.js';
+import { getCatalogVersion } from '../modules/catalog/catalogVersion.js';
 import { createCouponRoutes } from '../modules/coupons/couponRoutes.js';
 import { createDeviceRoutes } from '../modules/devices/deviceRoutes.js';
 import { createEventRoutes } from '../modules/events/eventRoutes.js';
@@ -17,14 +17,26 @@ import type { ApiSettings } from '../settings.js';
 import { createErrorHandler } from './errorHandler.js';
 import { ProblemError, quoteValue } from './problem.js';
 import { createRequestLog } from './requestLog.js';
+import { createResponseCache } from './responseCache.js';
 import type { Route } from './route.js';
 
 const MAX_BODY_SIZE = '32kb';
 
+// Headers are a large part of a small response, so those for obsolete browsers are left out.
+const SECURITY_HEADERS: HelmetOptions = {
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 function createRoutes(context: Context, settings: ApiSettings): Route[] {
+  const listCache = createResponseCache(() => getCatalogVersion(context));
   return [
-    ...createCatalogRoutes(context, settings.PUBLIC_BASE_URL),
-    ...createSearchRoutes(context, settings.PUBLIC_BASE_URL),
+    ...createCatalogRoutes(context, settings.PUBLIC_BASE_URL, listCache),
+    ...createSearchRoutes(context, settings.PUBLIC_BASE_URL, listCache),
     ...createShareRoutes(context, settings),
     ...createCouponRoutes(context),
     ...createDeviceRoutes(context),
@@ -40,7 +52,7 @@ export function createApp(context: Context, settings: ApiSettings): Express {
   app.set('trust proxy', settings.TRUST_PROXY);
 
   app.use(createRequestLog(context.logger));
-  app.use(helmet());
+  app.use(helmet(SECURITY_HEADERS));
   app.use(
     rateLimit({
       windowMs: 60_000,
@@ -52,7 +64,6 @@ export function createApp(context: Context, settings: ApiSettings): Express {
       },
     }),
   );
-  app.use(compression());
   app.use(express.json({ limit: MAX_BODY_SIZE }));
 
   for (const { method, path, handler } of createRoutes(context, settings)) {

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import type { Operation } from './operation.js';
 import { ProblemError, quoteValue } from './problem.js';
+import { ResponseBody } from './responseBody.js';
+import type { ResponseCache } from './responseCache.js';
 
 export const PUBLIC_CACHE_CONTROL = 'public, max-age=60';
 
@@ -55,6 +57,7 @@ function parseDeviceId(request: Request): string {
 export function createRoute<Definition extends Operation>(
   operation: Definition,
   handle: (input: RouteInput<Definition>) => Promise<RouteResult<Definition>>,
+  cache?: Definition['access'] extends 'public' ? ResponseCache : never,
 ): Route {
   return {
     method: operation.method,
@@ -66,12 +69,16 @@ export function createRoute<Definition extends Operation>(
         query: parsePart('query', operation.query, request.query),
         body: parsePart('body', operation.body, request.body),
       };
-      const result = await handle(input as RouteInput<Definition>);
-      response.set(
+      const loadBody = async (): Promise<ResponseBody> => {
+        const result = await handle(input as RouteInput<Definition>);
+        return new ResponseBody(JSON.stringify(result) ?? '', 'application/json');
+      };
+      const body = await (cache ? cache(request.url, loadBody) : loadBody());
+      response.setHeader(
         'Cache-Control',
         operation.access === 'public' ? PUBLIC_CACHE_CONTROL : 'no-store',
       );
-      if (operation.response) response.json(result);
+      if (operation.response) body.send(request, response);
       else response.status(204).end();
     },
   };

@@ -33,11 +33,35 @@ export function toNoonInstant(date: MarketDate, timeZone: string): Date {
   return toInstant(date, '12:00', timeZone);
 }
 
+// A year's chart would spend most of its time formatting the same few hundred dates.
+const datesByEpochDay = new Map<number, MarketDate>();
+
+function formatEpochDay(epochDay: number): MarketDate {
+  let date = datesByEpochDay.get(epochDay);
+  if (!date) {
+    date = new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+    datesByEpochDay.set(epochDay, date);
+  }
+  return date;
+}
+
+function toEpochDay(date: MarketDate): number {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
 export function addDays(date: MarketDate, dayCount: number): MarketDate {
-  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return formatEpochDay(toEpochDay(date) + dayCount);
+}
+
+/** Returns every date from `startDate` to `endDate`, both included. */
+export function listDates(startDate: MarketDate, endDate: MarketDate): MarketDate[] {
+  const dates: MarketDate[] = [];
+  const lastDay = toEpochDay(endDate);
+  for (let day = toEpochDay(startDate); day <= lastDay; day += 1) dates.push(formatEpochDay(day));
+  return dates;
 }
 
 /** Returns `endDate` minus `startDate` in days: 0 for equal dates. */
 export function countDaysBetween(startDate: MarketDate, endDate: MarketDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+  return toEpochDay(endDate) - toEpochDay(startDate);
 }

@@ -1,8 +1,21 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgSequence,
+  pgTable,
+  text,
+} from 'drizzle-orm/pg-core';
 
 import type { CategoryId } from '../../modules/catalog/categories.js';
 import { defineInstantColumn } from '../columns.js';
+
+export const storeRevisions = pgSequence('store_revisions');
+export const nextStoreRevision = sql`nextval('store_revisions')`;
 
 export const stores = pgTable('stores', {
   id: text('id').primaryKey(),
@@ -16,6 +29,11 @@ export const stores = pgTable('stores', {
   isEnabled: boolean('is_enabled').notNull().default(true),
   /** When the prices of the last successful import were observed. */
   lastImportedAt: defineInstantColumn('last_imported_at'),
+  /** Grows with every write to the store or its products, which outdates cached responses. */
+  revision: bigint('revision', { mode: 'number' })
+    .notNull()
+    .default(nextStoreRevision)
+    .$onUpdate(() => nextStoreRevision),
 });
 
 export type Store = typeof stores.$inferSelect;

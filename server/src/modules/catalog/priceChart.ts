@@ -1,8 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { getToday, type Context } from '../../context.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { priceIntervals, products } from '../../db/schema/products.js';
-import { toMajorUnits } from '../../lib/money.js';
+import type { MarketDate } from '../../lib/marketDate.js';
+import { toMajorUnits, type Money } from '../../lib/money.js';
 import {
   clipHistory,
   countPoints,
@@ -13,9 +15,26 @@ import {
   type PricePoint,
 } from '../pricing/priceHistory.js';
 import type { ChartRange, PriceChart } from './catalogContract.js';
+import { isAvailableProduct } from './productFilters.js';
 import { createProductNotFoundError, parseProductId } from './productId.js';
 
 const RANGE_DAY_COUNTS = { '7d': 7, '30d': 30 };
+
+type IntervalTuple = [startDate: MarketDate, endDate: MarketDate, price: Money];
+
+// One JSON value parses faster than a result row per interval.
+const intervalTuples = sql<IntervalTuple[] | null>`(
+  select json_agg(json_build_array(start_date, end_date, price) order by start_date)
+  from ${priceIntervals} where product_id = products.id
+)`;
+
+const getHistoryQuery = definePreparedQuery((database) =>
+  database
+    .select({ firstSeenOn: products.firstSeenOn, intervals: intervalTuples })
+    .from(products)
+    .where(isAvailableProduct)
+    .prepare('get_price_history'),
+);
 
 function toApiPoint({ date, price }: PricePoint): PricePoint {
   return { date, price: toMajorUnits(price) };
@@ -32,13 +51,9 @@ export async function getPriceChart(
   productId: string,
   chartRange: ChartRange,
 ): Promise<PriceChart> {
-  const rows = await context.database
-    .select({ firstSeenOn: products.firstSeenOn, interval: priceIntervals })
-    .from(products)
-    .leftJoin(priceIntervals, eq(priceIntervals.productId, products.id))
-    .where(and(eq(products.id, parseProductId(productId)), eq(products.isAvailable, true)))
-    .orderBy(priceIntervals.startDate);
-  const [product] = rows;
+  const [product] = await getHistoryQuery(context.database).execute({
+    id: parseProductId(productId),
+  });
   if (!product) throw createProductNotFoundError(productId);
 
   const today = getToday(context);
@@ -46,7 +61,11 @@ export async function getPriceChart(
     chartRange === 'all'
       ? { startDate: product.firstSeenOn, endDate: today }
       : getTrailingRange(today, RANGE_DAY_COUNTS[chartRange]);
-  const history = rows.flatMap(({ interval }) => interval ?? []);
+  const history = (product.intervals ?? []).map(([startDate, endDate, price]) => ({
+    startDate,
+    endDate,
+    price,
+  }));
   const points = expandToPoints(clipHistory(history, range));
   const lowestPoint = findLowestPoint(history);
   const highestPoint = findHighestPoint(history);

@@ -1,21 +1,20 @@
-import { and, asc, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import { products } from '../../db/schema/products.js';
 import { stores } from '../../db/schema/stores.js';
-import { MILLISECONDS_PER_DAY } from '../../lib/marketDate.js';
 import type { DealSort, ProductListQuery } from './catalogContract.js';
-
-const MAX_STORE_AGE_MS = 3 * MILLISECONDS_PER_DAY;
 
 /** Literal, not bound, so that the planner matches the partial indexes on `products`. */
 export const isDiscounted = sql`${products.isAvailable} and ${products.discountPct} >= 1`;
 
+/** Takes the placeholder `id`. */
+export const isAvailableProduct = sql`${products.id} = ${sql.placeholder('id')} and ${products.isAvailable}`;
+
 export const isGenuineDeal = sql`${products.discountStatus} = 'genuine' and ${products.inStock}`;
 
 /** Whether the store is enabled and had a successful import in the last 3 days. */
-export function isStoreCurrent(now: Date): SQL | undefined {
-  const oldestImportTime = new Date(now.getTime() - MAX_STORE_AGE_MS);
-  return and(eq(stores.isEnabled, true), gte(stores.lastImportedAt, oldestImportTime));
+export function isStoreCurrent(now: Date | Placeholder): SQL {
+  return sql`${stores.isEnabled} and ${stores.lastImportedAt} >= ${now}::timestamptz - interval '72 hours'`;
 }
 
 export function matchesFilters({ category, discountStatus }: ProductListQuery): SQL | undefined {

@@ -1,11 +1,18 @@
 import { and, asc, count, desc, eq, max, ne } from 'drizzle-orm';
 
 import type { Context } from '../../context.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { products } from '../../db/schema/products.js';
 import { stores } from '../../db/schema/stores.js';
 import type { CategoryList, DealSort, ProductListQuery } from './catalogContract.js';
 import { CATEGORY_IDS, CATEGORY_NAMES } from './categories.js';
-import { getSortOrder, isDiscounted, isStoreCurrent, matchesFilters } from './productFilters.js';
+import {
+  getSortOrder,
+  isAvailableProduct,
+  isDiscounted,
+  isStoreCurrent,
+  matchesFilters,
+} from './productFilters.js';
 import { createProductNotFoundError, parseProductId } from './productId.js';
 import { productColumns, type ProductRecord } from './productResponse.js';
 
@@ -27,15 +34,20 @@ export async function listDeals(
     .offset((query.page - 1) * query.pageSize);
 }
 
+const getProductQuery = definePreparedQuery((database) =>
+  database
+    .select({ ...productColumns, gtin: products.gtin })
+    .from(products)
+    .innerJoin(stores, belongsToStore)
+    .where(isAvailableProduct)
+    .prepare('get_product'),
+);
+
 export async function getAvailableProduct(
   { database }: Context,
   productId: string,
 ): Promise<ProductRecord & { gtin: string | null }> {
-  const [record] = await database
-    .select({ ...productColumns, gtin: products.gtin })
-    .from(products)
-    .innerJoin(stores, belongsToStore)
-    .where(and(eq(products.id, parseProductId(productId)), eq(products.isAvailable, true)));
+  const [record] = await getProductQuery(database).execute({ id: parseProductId(productId) });
   if (!record) throw createProductNotFoundError(productId);
   return record;
 }

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, type MarketDate } from '../../lib/marketDate.js';
+import { addDays, countDaysBetween, listDates, type MarketDate } from '../../lib/marketDate.js';
 import type { Money } from '../../lib/money.js';
 
 export interface PricePoint {
@@ -46,9 +46,7 @@ export function clipHistory(history: PriceHistory, range: DateRange): PriceHisto
 export function expandToPoints(history: PriceHistory): PricePoint[] {
   const points: PricePoint[] = [];
   for (const { startDate, endDate, price } of history) {
-    for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
-      points.push({ date, price });
-    }
+    for (const date of listDates(startDate, endDate)) points.push({ date, price });
   }
   return points;
 }

@@ -1,5 +1,6 @@
 import type { Context } from '../../context.js';
 import { ProblemError } from '../../http/problem.js';
+import { ResponseBody } from '../../http/responseBody.js';
 import { PUBLIC_CACHE_CONTROL, type Route } from '../../http/route.js';
 import type { ApiSettings } from '../../settings.js';
 import { getPriceChart } from '../catalog/priceChart.js';
@@ -36,8 +37,8 @@ export function createShareRoutes(context: Context, settings: ApiSettings): Rout
       response
         .status(status)
         .set('Content-Security-Policy', CONTENT_SECURITY_POLICY)
-        .set('Cache-Control', PUBLIC_CACHE_CONTROL)
-        .send(page);
+        .set('Cache-Control', PUBLIC_CACHE_CONTROL);
+      new ResponseBody(page, 'text/html').send(request, response);
     },
   };
   return [pageRoute, ...createAssociationRoutes(settings)];

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../../db/client.js';
-import { stores, type Store } from '../../db/schema/stores.js';
+import { nextStoreRevision, stores, type Store } from '../../db/schema/stores.js';
 import { OperatorError } from '../../lib/errors.js';
 
 function requireStore(store: Store | undefined, storeId: string): Store {
@@ -16,12 +16,15 @@ export async function getStore(database: Queryable, storeId: string): Promise<St
   return requireStore(store, storeId);
 }
 
-/** Waits for the store's row lock, which serializes every write to its products and prices. */
+/**
+ * Waits for the store's row lock, which serializes every write to its products and prices, and
+ * gives the store a new revision.
+ */
 export async function lockStore(transaction: Transaction, storeId: string): Promise<Store> {
   const [store] = await transaction
-    .select()
-    .from(stores)
+    .update(stores)
+    .set({ revision: nextStoreRevision })
     .where(eq(stores.id, storeId))
-    .for('no key update');
+    .returning();
   return requireStore(store, storeId);
 }

@@ -6,7 +6,7 @@ import { OperatorError } from '../../lib/errors.js';
 import { getStore } from './storeLookup.js';
 
 /** What an operator can set. An undefined field keeps its value or takes its default. */
-export type StoreFields = Partial<Omit<Store, 'id' | 'lastImportedAt'>>;
+export type StoreFields = Partial<Omit<Store, 'id' | 'lastImportedAt' | 'revision'>>;
 
 const STORE_ID = /^[a-z\d][\w.-]{0,63}$/i;
 

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Button } from '@/components/common/Button';
 import { type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
@@ -21,12 +21,12 @@ export function ChartMessage({ icon, title, message, action }: ChartMessageProps
     <View aria-live="polite" style={styles.container}>
       <IconTile icon={icon} tone="accent" size={52} />
       <View style={styles.text}>
-        <AppText weight="bold" isCentered>
+        <ThemedText weight="bold" isCentered>
           {title}
-        </AppText>
-        <AppText size="small" color="textSecondary" isCentered>
+        </ThemedText>
+        <ThemedText size="small" color="textSecondary" isCentered>
           {message}
-        </AppText>
+        </ThemedText>
       </View>
       {action && <Button label={action.label} onPress={action.onPress} variant="secondary" />}
     </View>

@@ -1,12 +1,12 @@
 import { type ComponentProps, type ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { MAX_LABEL_FONT_SCALE } from '@/lib/chart/plotLayout';
 
 /** One line of text over the plot. SVG text would break Arabic shaping on phones. */
-export function PlotText(textProps: ComponentProps<typeof AppText>): ReactElement {
+export function PlotText(textProps: ComponentProps<typeof ThemedText>): ReactElement {
   return (
-    <AppText
+    <ThemedText
       size="caption"
       numberOfLines={1}
       adjustsFontSizeToFit

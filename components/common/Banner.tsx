@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppPressable } from './AppPressable';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Icon, type IconName } from './Icon';
 
 interface BannerProps {
@@ -33,14 +33,14 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon} size={18} color={foreground} />
-      <AppText size="small" weight="semibold" color={foreground} style={styles.message}>
+      <ThemedText size="small" weight="semibold" color={foreground} style={styles.message}>
         {message}
-      </AppText>
+      </ThemedText>
       {action && (
         <AppPressable onPress={action.onPress} style={styles.action}>
-          <AppText size="small" weight="bold" color={foreground} style={styles.actionLabel}>
+          <ThemedText size="small" weight="bold" color={foreground} style={styles.actionLabel}>
             {action.label}
-          </AppText>
+          </ThemedText>
         </AppPressable>
       )}
     </View>

@@ -10,7 +10,7 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppPressable } from './AppPressable';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Icon } from './Icon';
 import { ModalOverlay } from './ModalOverlay';
 
@@ -54,9 +54,9 @@ export function BottomSheet({
           <View collapsable={false}>
             <View style={styles.handle} />
             <View style={styles.titleRow}>
-              <AppText role="heading" size="subtitle" weight="bold" style={styles.title}>
+              <ThemedText role="heading" size="subtitle" weight="bold" style={styles.title}>
                 {title}
-              </AppText>
+              </ThemedText>
               <AppPressable
                 aria-label={COMMON_STRINGS.close}
                 onPress={onClose}

@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppPressable } from './AppPressable';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Icon, type IconName } from './Icon';
 
 const VARIANT_COLORS = {
@@ -51,9 +51,15 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
       {!isLoading && icon && <Icon name={icon} color={foreground} />}
-      <AppText weight="bold" color={foreground} numberOfLines={2} isCentered style={styles.label}>
+      <ThemedText
+        weight="bold"
+        color={foreground}
+        numberOfLines={2}
+        isCentered
+        style={styles.label}
+      >
         {label}
-      </AppText>
+      </ThemedText>
     </AppPressable>
   );
 }

@@ -5,7 +5,7 @@ import { TONE_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Icon, type IconName } from './Icon';
 
 const LABEL_COLORS = {
@@ -27,9 +27,9 @@ export function Label({ text, tone, icon }: LabelProps): ReactElement {
   return (
     <View style={[styles.label, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={12} color={foreground} />}
-      <AppText size="caption" weight="semibold" color={foreground} style={styles.text}>
+      <ThemedText size="caption" weight="semibold" color={foreground} style={styles.text}>
         {text}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

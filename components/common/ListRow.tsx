@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 
 import { AppPressable } from './AppPressable';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 
@@ -33,13 +33,13 @@ export function ListRow({
     <>
       <IconTile icon={icon} tone={isDestructive ? 'negative' : 'neutral'} />
       <View style={styles.texts}>
-        <AppText weight="semibold" color={isDestructive ? 'negative' : 'text'}>
+        <ThemedText weight="semibold" color={isDestructive ? 'negative' : 'text'}>
           {title}
-        </AppText>
+        </ThemedText>
         {subtitle !== undefined && (
-          <AppText size="caption" color="textSecondary">
+          <ThemedText size="caption" color="textSecondary">
             {subtitle}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       {trailing}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Button } from './Button';
 import { type IconName } from './Icon';
 import { StateIllustration } from './StateIllustration';
@@ -20,12 +20,12 @@ export function StateView({ icon, title, message, action }: StateViewProps): Rea
   return (
     <View style={styles.container}>
       <StateIllustration icon={icon} />
-      <AppText role="heading" size="subtitle" weight="bold" isCentered style={styles.title}>
+      <ThemedText role="heading" size="subtitle" weight="bold" isCentered style={styles.title}>
         {title}
-      </AppText>
-      <AppText color="textSecondary" isCentered style={styles.message}>
+      </ThemedText>
+      <ThemedText color="textSecondary" isCentered style={styles.message}>
         {message}
-      </AppText>
+      </ThemedText>
       {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
     </View>
   );

@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { type ToastOptions } from '@/services/toast';
 
 import { AppPressable } from './AppPressable';
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Icon } from './Icon';
 
 // Clears the buy bar, which is taller than the tab bar.
@@ -46,14 +46,14 @@ function ToastMessage({ props, isVisible, hide }: ToastConfigParams<ToastOptions
   return (
     <View role="alert" aria-hidden={!isVisible} style={styles.toast}>
       <Icon {...TONE_ICONS[tone]} />
-      <AppText weight="medium" color="onToast" style={styles.message}>
+      <ThemedText weight="medium" color="onToast" style={styles.message}>
         {message}
-      </AppText>
+      </ThemedText>
       {action && (
         <AppPressable onPress={handleActionPress} style={styles.action}>
-          <AppText weight="bold" color="toastAction">
+          <ThemedText weight="bold" color="toastAction">
             {action.label}
-          </AppText>
+          </ThemedText>
         </AppPressable>
       )}
     </View>

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Card } from '@/components/common/Card';
 import { Label } from '@/components/common/Label';
 import { StoreLogo } from '@/components/common/StoreLogo';
@@ -30,14 +30,14 @@ export function CouponCard({ coupon, now, isHighlighted }: CouponCardProps): Rea
         <StoreLogo store={coupon.store} size={46} />
         <View style={styles.texts}>
           <View style={styles.storeRow}>
-            <AppText size="caption" color="textSecondary" numberOfLines={1} style={styles.texts}>
+            <ThemedText size="caption" color="textSecondary" numberOfLines={1} style={styles.texts}>
               {applyRtlBase(coupon.store.name)}
-            </AppText>
+            </ThemedText>
             {isHighlighted && (
               <Label text={COUPON_STRINGS.highlighted} tone="accent" icon="notifications" />
             )}
           </View>
-          <AppText weight="semibold">{formatCouponDescription(coupon.descriptionAr)}</AppText>
+          <ThemedText weight="semibold">{formatCouponDescription(coupon.descriptionAr)}</ThemedText>
         </View>
       </View>
       <Perforation />

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -27,9 +27,9 @@ export function CouponCode({ coupon, now }: CouponCodeProps): ReactElement {
     <View style={styles.container}>
       <View style={styles.codeRow}>
         <View style={styles.codeBox}>
-          <AppText size="subtitle" weight="bold" color="accent" isCentered style={styles.code}>
+          <ThemedText size="subtitle" weight="bold" color="accent" isCentered style={styles.code}>
             {isolateLtr(coupon.code)}
-          </AppText>
+          </ThemedText>
         </View>
         <Button
           label={COUPON_STRINGS.copy}
@@ -45,13 +45,13 @@ export function CouponCode({ coupon, now }: CouponCodeProps): ReactElement {
           size={14}
           color={expiryColor}
         />
-        <AppText
+        <ThemedText
           size="caption"
           weight={expiry.isUrgent ? 'semibold' : 'regular'}
           color={expiryColor}
         >
           {expiry.text}
-        </AppText>
+        </ThemedText>
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { SPACING } from '@/constants/layout';
@@ -26,19 +26,19 @@ export function StoreCouponsCard({ storeId }: { storeId: string }): ReactElement
   return (
     <Card style={styles.card}>
       <View>
-        <AppText role="heading" size="subtitle" weight="bold">
+        <ThemedText role="heading" size="subtitle" weight="bold">
           {COUPON_STRINGS.storeCoupons(store.name)}
-        </AppText>
-        <AppText size="caption" color="textSecondary">
+        </ThemedText>
+        <ThemedText size="caption" color="textSecondary">
           {COUPON_STRINGS.storeCouponsNote}
-        </AppText>
+        </ThemedText>
       </View>
       {storeCoupons.slice(0, MAX_COUPON_COUNT).map((coupon) => (
         <Fragment key={coupon.id}>
           <Perforation />
-          <AppText weight="semibold" style={styles.description}>
+          <ThemedText weight="semibold" style={styles.description}>
             {formatCouponDescription(coupon.descriptionAr)}
-          </AppText>
+          </ThemedText>
           <CouponCode coupon={coupon} now={now} />
         </Fragment>
       ))}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { SwipeableCard } from '@/components/common/SwipeableCard';
@@ -43,17 +43,17 @@ export const InboxRow = memo(function InboxRow({ entry }: { entry: InboxEntry })
       <IconTile {...TYPE_APPEARANCES[entry.type]} size={INBOX_ICON_SIZE} />
       <View style={styles.texts}>
         <View style={styles.line}>
-          <AppText weight={isRead ? 'regular' : 'bold'} numberOfLines={2} style={styles.texts}>
+          <ThemedText weight={isRead ? 'regular' : 'bold'} numberOfLines={2} style={styles.texts}>
             {applyRtlBase(title)}
-          </AppText>
-          <AppText size="caption" color="textSecondary" style={styles.time}>
+          </ThemedText>
+          <ThemedText size="caption" color="textSecondary" style={styles.time}>
             {time}
-          </AppText>
+          </ThemedText>
         </View>
         <View style={styles.line}>
-          <AppText size="small" color="textSecondary" numberOfLines={4} style={styles.texts}>
+          <ThemedText size="small" color="textSecondary" numberOfLines={4} style={styles.texts}>
             {applyRtlBase(body)}
-          </AppText>
+          </ThemedText>
           {/* Keeps its room when read, so that the text does not wrap anew. */}
           <View style={[styles.dot, !isRead && styles.unreadDot]} />
         </View>

@@ -3,7 +3,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Icon } from '@/components/common/Icon';
 import { StoreLogo } from '@/components/common/StoreLogo';
 import { TONE_COLORS } from '@/constants/colors';
@@ -33,16 +33,16 @@ export function OfferRow({ product, offer }: OfferRowProps): ReactElement {
     >
       <StoreLogo store={offer.store} />
       <View style={styles.texts}>
-        <AppText weight="semibold" numberOfLines={1}>
+        <ThemedText weight="semibold" numberOfLines={1}>
           {applyRtlBase(offer.store.name)}
-        </AppText>
-        <AppText size="caption" weight="medium" color={TONE_COLORS[tone].foreground}>
+        </ThemedText>
+        <ThemedText size="caption" weight="medium" color={TONE_COLORS[tone].foreground}>
           {text}
-        </AppText>
+        </ThemedText>
       </View>
-      <AppText weight="bold" color={offer.inStock ? 'primary' : 'textSecondary'}>
+      <ThemedText weight="bold" color={offer.inStock ? 'primary' : 'textSecondary'}>
         {price}
-      </AppText>
+      </ThemedText>
       <Icon name="chevron-back" size={18} color="textSecondary" />
     </AppPressable>
   );

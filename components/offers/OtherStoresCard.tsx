@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
@@ -21,9 +21,9 @@ export function OtherStoresCard({ product }: { product: Product }): ReactElement
   const summary = summarizeOffers(product, offers);
   return (
     <Card style={styles.card}>
-      <AppText role="heading" size="subtitle" weight="bold">
+      <ThemedText role="heading" size="subtitle" weight="bold">
         {OFFER_STRINGS.title}
-      </AppText>
+      </ThemedText>
       {summary && (
         <Banner
           icon={summary.tone === 'positive' ? 'storefront' : 'checkmark-circle'}

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Icon } from '@/components/common/Icon';
 import { TONE_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -24,10 +24,10 @@ export function DiscountEvidence({ product }: { product: Product }): ReactElemen
     <View accessible style={[styles.panel, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={24} color={foreground} />
       <View style={styles.texts}>
-        <AppText weight="bold" color={foreground}>
+        <ThemedText weight="bold" color={foreground}>
           {DISCOUNT_STATUS_LABELS[status]}
-        </AppText>
-        <AppText size="small">{describeDiscountEvidence(product)}</AppText>
+        </ThemedText>
+        <ThemedText size="small">{describeDiscountEvidence(product)}</ThemedText>
       </View>
     </View>
   );

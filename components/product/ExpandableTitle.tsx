@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Icon } from '@/components/common/Icon';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { PRODUCT_STRINGS } from '@/constants/strings/product';
@@ -20,14 +20,14 @@ export function ExpandableTitle({ title }: { title: string }): ReactElement {
 
   return (
     <View>
-      <AppText
+      <ThemedText
         role="heading"
         size="subtitle"
         weight="semibold"
         numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
       >
         {applyRtlBase(title)}
-      </AppText>
+      </ThemedText>
       {isCollapsible && (
         <AppPressable
           aria-label={toggleLabel}
@@ -35,9 +35,9 @@ export function ExpandableTitle({ title }: { title: string }): ReactElement {
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.toggle}
         >
-          <AppText size="small" weight="semibold" color="accent">
+          <ThemedText size="small" weight="semibold" color="accent">
             {toggleLabel}
-          </AppText>
+          </ThemedText>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={14} color="accent" />
         </AppPressable>
       )}

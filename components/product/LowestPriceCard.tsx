@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Card } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
@@ -36,13 +36,13 @@ export function LowestPriceCard({ product, chart }: LowestPriceCardProps): React
     <Card accessible style={styles.card}>
       <IconTile {...STATUS_APPEARANCE[getLowestPriceStatus(product)]} />
       <View style={styles.texts}>
-        <AppText weight="bold">{title}</AppText>
-        <AppText size="small">{message}</AppText>
+        <ThemedText weight="bold">{title}</ThemedText>
+        <ThemedText size="small">{message}</ThemedText>
         <View style={styles.trackingRow}>
           <Icon name="calendar-outline" size={13} color="textSecondary" />
-          <AppText size="caption" color="textSecondary" style={styles.texts}>
+          <ThemedText size="caption" color="textSecondary" style={styles.texts}>
             {LOWEST_PRICE_STRINGS.trackedSince(formatFullDate(product.firstSeenDate))}
-          </AppText>
+          </ThemedText>
         </View>
       </View>
     </Card>

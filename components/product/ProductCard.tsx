@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Card } from '@/components/common/Card';
 import { ProductImage } from '@/components/common/ProductImage';
 import { WatchButton } from '@/components/watchlist/WatchButton';
@@ -53,12 +53,12 @@ export const ProductCard = memo(function ProductCard({
         </View>
         <View style={styles.details}>
           <View style={styles.names}>
-            <AppText size="caption" color="textSecondary" numberOfLines={1}>
+            <ThemedText size="caption" color="textSecondary" numberOfLines={1}>
               {applyRtlBase(product.store.name)}
-            </AppText>
-            <AppText weight="semibold" numberOfLines={2} style={styles.title}>
+            </ThemedText>
+            <ThemedText weight="semibold" numberOfLines={2} style={styles.title}>
               {applyRtlBase(product.title)}
-            </AppText>
+            </ThemedText>
           </View>
           <View style={styles.priceRow}>
             <ProductPrice product={product} variant="card" />

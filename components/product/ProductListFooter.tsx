@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { SPACING } from '@/constants/layout';
@@ -19,9 +19,9 @@ export function ProductListFooter({ query }: { query: ProductPagesResult }): Rea
     return (
       <View style={styles.footer}>
         <Icon name="checkmark-done" color="textSecondary" />
-        <AppText size="small" color="textSecondary" isCentered>
+        <ThemedText size="small" color="textSecondary" isCentered>
           {LIST_STRINGS.end}
-        </AppText>
+        </ThemedText>
       </View>
     );
   }
@@ -29,9 +29,9 @@ export function ProductListFooter({ query }: { query: ProductPagesResult }): Rea
   if (!query.isFetchingNextPage && (query.isFetchNextPageError || isOffline)) {
     return (
       <View style={styles.footer}>
-        <AppText color="textSecondary" isCentered>
+        <ThemedText color="textSecondary" isCentered>
           {isOffline ? LIST_STRINGS.pageOffline : LIST_STRINGS.pageFailed}
-        </AppText>
+        </ThemedText>
         <Button
           label={COMMON_STRINGS.retry}
           icon="refresh"

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { type Product } from '@/lib/api/types';
@@ -28,18 +28,18 @@ export function ProductPrice({ product, variant }: ProductPriceProps): ReactElem
   return (
     <View accessible role="group" aria-label={describePrice(product)} style={styles.prices}>
       <View style={styles.currentPrice}>
-        <AppText size={sizes.amount} weight="bold" color={color}>
+        <ThemedText size={sizes.amount} weight="bold" color={color}>
           {formatAmount(currentPrice, currency)}
-        </AppText>
-        <AppText size={sizes.details} weight="medium" color={color}>
+        </ThemedText>
+        <ThemedText size={sizes.details} weight="medium" color={color}>
           {getCurrencySymbol(currency)}
-        </AppText>
+        </ThemedText>
       </View>
       {previousPrice !== null && (
         <View>
-          <AppText size={sizes.details} weight="medium" color="textSecondary">
+          <ThemedText size={sizes.details} weight="medium" color="textSecondary">
             {formatAmount(previousPrice, currency)}
-          </AppText>
+          </ThemedText>
           <View style={styles.strikeThrough} />
         </View>
       )}

@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Icon } from '@/components/common/Icon';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
@@ -26,9 +26,9 @@ export function RecentSearches({
       <View style={styles.titleRow}>
         <SectionTitle title={SEARCH_STRINGS.recentTitle} />
         <AppPressable onPress={clearQueries} style={styles.clearButton}>
-          <AppText size="small" weight="semibold" color="accent">
+          <ThemedText size="small" weight="semibold" color="accent">
             {SEARCH_STRINGS.clearRecent}
-          </AppText>
+          </ThemedText>
         </AppPressable>
       </View>
       <View style={styles.chips}>
@@ -36,9 +36,9 @@ export function RecentSearches({
           <View key={query} style={styles.chip}>
             <AppPressable aria-label={query} onPress={() => onSelect(query)} style={styles.query}>
               <Icon name="time-outline" size={16} color="textSecondary" />
-              <AppText size="small" weight="medium" numberOfLines={1} style={styles.queryText}>
+              <ThemedText size="small" weight="medium" numberOfLines={1} style={styles.queryText}>
                 {applyRtlBase(query)}
-              </AppText>
+              </ThemedText>
             </AppPressable>
             <AppPressable
               aria-label={SEARCH_STRINGS.removeRecent(query)}

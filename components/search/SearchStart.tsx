@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Card } from '@/components/common/Card';
 import { type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
@@ -55,9 +55,9 @@ export function SearchStart({ onSelect }: { onSelect: (query: string) => void })
               style={styles.example}
             >
               <IconTile icon={icon} size={48} />
-              <AppText size="small" weight="medium" isCentered>
+              <ThemedText size="small" weight="medium" isCentered>
                 {query}
-              </AppText>
+              </ThemedText>
             </AppPressable>
           ))}
         </Card>

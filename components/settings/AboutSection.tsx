@@ -5,7 +5,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import appIcon from '@/assets/about-icon.png';
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Divider } from '@/components/common/Divider';
 import { ListRow } from '@/components/common/ListRow';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -27,17 +27,17 @@ export function AboutSection(): ReactElement {
         <View style={styles.identity}>
           <Image source={appIcon} alt="" accessible={false} style={styles.icon} />
           <View>
-            <AppText weight="bold">{COMMON_STRINGS.appName}</AppText>
+            <ThemedText weight="bold">{COMMON_STRINGS.appName}</ThemedText>
             {version && (
-              <AppText size="caption" color="textSecondary">
+              <ThemedText size="caption" color="textSecondary">
                 {SETTINGS_STRINGS.version(isolateLtr(version))}
-              </AppText>
+              </ThemedText>
             )}
           </View>
         </View>
-        <AppText size="small" color="textSecondary">
+        <ThemedText size="small" color="textSecondary">
           {SETTINGS_STRINGS.independence} {SETTINGS_STRINGS.affiliateDisclosure}
-        </AppText>
+        </ThemedText>
       </View>
       {supportUrl ? (
         <>

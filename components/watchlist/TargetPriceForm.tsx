@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { Button } from '@/components/common/Button';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { TARGET_PRICE_STRINGS } from '@/constants/strings/watchlist';
@@ -45,14 +45,14 @@ export function TargetPriceForm({
 
   return (
     <>
-      <AppText size="small" color="textSecondary">
+      <ThemedText size="small" color="textSecondary">
         {TARGET_PRICE_STRINGS.explanation(formatPrice(currentPrice, currency))}
-      </AppText>
+      </ThemedText>
 
       <View style={styles.fieldGroup}>
-        <AppText size="small" weight="semibold">
+        <ThemedText size="small" weight="semibold">
           {TARGET_PRICE_STRINGS.fieldLabel}
-        </AppText>
+        </ThemedText>
         <View style={[styles.field, error !== undefined && styles.invalidField]}>
           <TextInput
             aria-label={TARGET_PRICE_STRINGS.fieldLabel}
@@ -64,14 +64,14 @@ export function TargetPriceForm({
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.input}
           />
-          <AppText weight="medium" color="textSecondary">
+          <ThemedText weight="medium" color="textSecondary">
             {getCurrencySymbol(currency)}
-          </AppText>
+          </ThemedText>
         </View>
         {error !== undefined && (
-          <AppText role="alert" aria-live="polite" size="small" color="negative">
+          <ThemedText role="alert" aria-live="polite" size="small" color="negative">
             {error}
-          </AppText>
+          </ThemedText>
         )}
       </View>
 
@@ -86,12 +86,12 @@ export function TargetPriceForm({
               onPress={() => changeText(toInputText(price))}
               style={[styles.suggestion, isSelected && styles.selectedSuggestion]}
             >
-              <AppText weight="bold" color={isSelected ? 'accent' : 'text'} isCentered>
+              <ThemedText weight="bold" color={isSelected ? 'accent' : 'text'} isCentered>
                 {formatPrice(price, currency)}
-              </AppText>
-              <AppText size="caption" color="textSecondary" isCentered>
+              </ThemedText>
+              <ThemedText size="caption" color="textSecondary" isCentered>
                 {label}
-              </AppText>
+              </ThemedText>
             </AppPressable>
           );
         })}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppSwitch } from '@/components/common/AppSwitch';
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { RADAR_STRINGS } from '@/constants/strings/watchlist';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -16,9 +16,9 @@ export function WatchRowFooter({ watch }: { watch: Watch }): ReactElement {
 
   return (
     <View style={styles.footer}>
-      <AppText size="small" color="textSecondary" style={styles.text}>
+      <ThemedText size="small" color="textSecondary" style={styles.text}>
         {watch.isAvailable ? RADAR_STRINGS.notifyRise : RADAR_STRINGS.unavailableHint}
-      </AppText>
+      </ThemedText>
       {watch.isAvailable ? (
         <AppSwitch
           // Otherwise the thumb animates when the list reuses the row for another product.
@@ -29,9 +29,9 @@ export function WatchRowFooter({ watch }: { watch: Watch }): ReactElement {
         />
       ) : (
         <AppPressable onPress={() => void removeWithUndo(watch)} style={styles.removeButton}>
-          <AppText size="small" weight="bold" color="negative">
+          <ThemedText size="small" weight="bold" color="negative">
             {RADAR_STRINGS.remove}
-          </AppText>
+          </ThemedText>
         </AppPressable>
       )}
     </View>

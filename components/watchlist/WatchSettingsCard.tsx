@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppSwitch } from '@/components/common/AppSwitch';
-import { AppText } from '@/components/common/AppText';
+import { ThemedText } from '@/components/common/ThemedText';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
@@ -62,11 +62,11 @@ export function WatchSettingsCard({ product }: { product: Product }): ReactEleme
         onPress={() => setIsSheetVisible(true)}
         trailing={
           targetPrice ? (
-            <AppText weight="bold">{formatPrice(targetPrice, product.currency)}</AppText>
+            <ThemedText weight="bold">{formatPrice(targetPrice, product.currency)}</ThemedText>
           ) : (
-            <AppText size="small" color="textSecondary">
+            <ThemedText size="small" color="textSecondary">
               {TARGET_PRICE_STRINGS.notSet}
-            </AppText>
+            </ThemedText>
           )
         }
       />

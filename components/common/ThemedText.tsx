@@ -11,21 +11,21 @@ import {
 } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
-interface AppTextProps extends TextProps {
+interface ThemedTextProps extends TextProps {
   size?: TextSize;
   weight?: FontWeight;
   color?: ColorName;
   isCentered?: boolean;
 }
 
-export function AppText({
+export function ThemedText({
   size = 'body',
   weight = 'regular',
   color = 'text',
   isCentered = false,
   style,
   ...textProps
-}: AppTextProps): ReactElement {
+}: ThemedTextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Text

@@ -6,7 +6,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { formatUnreadTabLabel, SCREEN_TITLES } from '@/constants/strings/common';
@@ -91,7 +91,7 @@ function createTabOptions(
       />
     ),
     tabBarLabel: ({ focused }) => (
-      <ThemedText
+      <BaseText
         size="caption"
         weight={focused ? 'bold' : 'medium'}
         color={focused ? 'accent' : 'textSecondary'}
@@ -99,7 +99,7 @@ function createTabOptions(
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
       >
         {title}
-      </ThemedText>
+      </BaseText>
     ),
   };
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { SectionTitle } from '@/components/common/SectionTitle';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { StateView } from '@/components/common/StateView';
 import { SyncedList } from '@/components/common/SyncedList';
 import { InboxRow } from '@/components/inbox/InboxRow';
@@ -79,7 +79,7 @@ function renderRow({ item }: ListRenderItemInfo<InboxEntry | string>): ReactElem
   if (typeof item !== 'string') return <InboxRow entry={item} />;
   return (
     <View style={styles.dayHeading}>
-      <SectionTitle title={item} />
+      <SectionHeading title={item} />
     </View>
   );
 }

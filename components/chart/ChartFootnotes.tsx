@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Icon } from '@/components/common/Icon';
 import { SPACING } from '@/constants/layout';
 import { CHART_STRINGS } from '@/constants/strings/chart';
@@ -18,9 +18,9 @@ export function GapLegend(): ReactElement {
       <Svg aria-hidden width={21} height={4}>
         <Path d="M1,2H20" stroke={colors.accentFill} {...GAP_STROKE} />
       </Svg>
-      <ThemedText size="caption" color="textSecondary" style={styles.text}>
+      <BaseText size="caption" color="textSecondary" style={styles.text}>
         {CHART_STRINGS.gapLegend}
-      </ThemedText>
+      </BaseText>
     </View>
   );
 }
@@ -29,9 +29,9 @@ export function SavedCopyNote({ date }: { date: string }): ReactElement {
   return (
     <View style={styles.footnote}>
       <Icon name="cloud-offline-outline" size={16} color="textSecondary" />
-      <ThemedText size="caption" color="textSecondary" style={styles.text}>
+      <BaseText size="caption" color="textSecondary" style={styles.text}>
         {CHART_STRINGS.savedCopy(formatDate(date))}
-      </ThemedText>
+      </BaseText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Button } from '@/components/common/Button';
 import { type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
@@ -21,12 +21,12 @@ export function ChartMessage({ icon, title, message, action }: ChartMessageProps
     <View aria-live="polite" style={styles.container}>
       <IconTile icon={icon} tone="accent" size={52} />
       <View style={styles.text}>
-        <ThemedText weight="bold" isCentered>
+        <BaseText weight="bold" isCentered>
           {title}
-        </ThemedText>
-        <ThemedText size="small" color="textSecondary" isCentered>
+        </BaseText>
+        <BaseText size="small" color="textSecondary" isCentered>
           {message}
-        </ThemedText>
+        </BaseText>
       </View>
       {action && <Button label={action.label} onPress={action.onPress} variant="secondary" />}
     </View>

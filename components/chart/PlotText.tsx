@@ -1,12 +1,12 @@
 import { type ComponentProps, type ReactElement } from 'react';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { MAX_LABEL_FONT_SCALE } from '@/lib/chart/plotLayout';
 
 /** One line of text over the plot. SVG text would break Arabic shaping on phones. */
-export function PlotText(textProps: ComponentProps<typeof ThemedText>): ReactElement {
+export function PlotText(textProps: ComponentProps<typeof BaseText>): ReactElement {
   return (
-    <ThemedText
+    <BaseText
       size="caption"
       numberOfLines={1}
       adjustsFontSizeToFit

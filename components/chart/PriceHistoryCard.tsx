@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Card } from '@/components/common/Card';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SPACING } from '@/constants/layout';
@@ -58,9 +58,9 @@ export function PriceHistoryCard({ product }: { product: Product }): ReactElemen
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <ThemedText role="heading" size="subtitle" weight="bold">
+        <BaseText role="heading" size="subtitle" weight="bold">
           {CHART_STRINGS.title}
-        </ThemedText>
+        </BaseText>
         <SegmentedControl
           label={CHART_STRINGS.rangeLabel}
           options={RANGE_OPTIONS}

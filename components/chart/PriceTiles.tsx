@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { type ColorName } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { CHART_STRINGS } from '@/constants/strings/chart';
@@ -34,10 +34,10 @@ export function PriceTiles({ chart, currency }: PriceTilesProps): ReactElement {
   ): ReactElement {
     return (
       <View accessible style={styles.tile}>
-        <ThemedText size="caption" color="textSecondary" isCentered>
+        <BaseText size="caption" color="textSecondary" isCentered>
           {title}
-        </ThemedText>
-        <ThemedText
+        </BaseText>
+        <BaseText
           size={amountSize}
           weight="bold"
           color={isConstant ? 'primary' : color}
@@ -46,10 +46,10 @@ export function PriceTiles({ chart, currency }: PriceTilesProps): ReactElement {
           isCentered
         >
           {price === null ? CHART_STRINGS.noAverage : formatAmount(price, currency)}
-        </ThemedText>
-        <ThemedText size="caption" color="textSecondary" isCentered>
+        </BaseText>
+        <BaseText size="caption" color="textSecondary" isCentered>
           {caption}
-        </ThemedText>
+        </BaseText>
       </View>
     );
   }

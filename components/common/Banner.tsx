@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppPressable } from './AppPressable';
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 
 interface BannerProps {
@@ -33,14 +33,14 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon} size={18} color={foreground} />
-      <ThemedText size="small" weight="semibold" color={foreground} style={styles.message}>
+      <BaseText size="small" weight="semibold" color={foreground} style={styles.message}>
         {message}
-      </ThemedText>
+      </BaseText>
       {action && (
         <AppPressable onPress={action.onPress} style={styles.action}>
-          <ThemedText size="small" weight="bold" color={foreground} style={styles.actionLabel}>
+          <BaseText size="small" weight="bold" color={foreground} style={styles.actionLabel}>
             {action.label}
-          </ThemedText>
+          </BaseText>
         </AppPressable>
       )}
     </View>

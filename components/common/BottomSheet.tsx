@@ -10,7 +10,7 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppPressable } from './AppPressable';
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { Icon } from './Icon';
 import { ModalOverlay } from './ModalOverlay';
 
@@ -54,9 +54,9 @@ export function BottomSheet({
           <View collapsable={false}>
             <View style={styles.handle} />
             <View style={styles.titleRow}>
-              <ThemedText role="heading" size="subtitle" weight="bold" style={styles.title}>
+              <BaseText role="heading" size="subtitle" weight="bold" style={styles.title}>
                 {title}
-              </ThemedText>
+              </BaseText>
               <AppPressable
                 aria-label={COMMON_STRINGS.close}
                 onPress={onClose}

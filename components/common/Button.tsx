@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppPressable } from './AppPressable';
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 
 const VARIANT_COLORS = {
@@ -51,15 +51,9 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
       {!isLoading && icon && <Icon name={icon} color={foreground} />}
-      <ThemedText
-        weight="bold"
-        color={foreground}
-        numberOfLines={2}
-        isCentered
-        style={styles.label}
-      >
+      <BaseText weight="bold" color={foreground} numberOfLines={2} isCentered style={styles.label}>
         {label}
-      </ThemedText>
+      </BaseText>
     </AppPressable>
   );
 }

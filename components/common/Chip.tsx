@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppPressable } from './AppPressable';
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 
 const CHIP_HEIGHT = 38;
@@ -47,7 +47,7 @@ export function Chip({
       style={[styles.chip, styles[appearance]]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <ThemedText
+      <BaseText
         size="small"
         weight={isSelected ? 'bold' : 'medium'}
         color={color}
@@ -55,7 +55,7 @@ export function Chip({
         style={styles.label}
       >
         {label}
-      </ThemedText>
+      </BaseText>
     </AppPressable>
   );
 }

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { type IconName } from './Icon';
@@ -42,12 +42,12 @@ export function Dialog({
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <View style={styles.description}>
             <IconTile icon={icon} tone={isDestructive ? 'negative' : 'accent'} size={56} />
-            <ThemedText role="heading" size="subtitle" weight="bold" isCentered>
+            <BaseText role="heading" size="subtitle" weight="bold" isCentered>
               {title}
-            </ThemedText>
-            <ThemedText color="textSecondary" isCentered>
+            </BaseText>
+            <BaseText color="textSecondary" isCentered>
               {message}
-            </ThemedText>
+            </BaseText>
           </View>
           {children}
           <Button

@@ -5,7 +5,7 @@ import { TONE_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 
 const LABEL_COLORS = {
@@ -27,9 +27,9 @@ export function Label({ text, tone, icon }: LabelProps): ReactElement {
   return (
     <View style={[styles.label, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={12} color={foreground} />}
-      <ThemedText size="caption" weight="semibold" color={foreground} style={styles.text}>
+      <BaseText size="caption" weight="semibold" color={foreground} style={styles.text}>
         {text}
-      </ThemedText>
+      </BaseText>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 
 import { AppPressable } from './AppPressable';
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 
@@ -33,13 +33,13 @@ export function ListRow({
     <>
       <IconTile icon={icon} tone={isDestructive ? 'negative' : 'neutral'} />
       <View style={styles.texts}>
-        <ThemedText weight="semibold" color={isDestructive ? 'negative' : 'text'}>
+        <BaseText weight="semibold" color={isDestructive ? 'negative' : 'text'}>
           {title}
-        </ThemedText>
+        </BaseText>
         {subtitle !== undefined && (
-          <ThemedText size="caption" color="textSecondary">
+          <BaseText size="caption" color="textSecondary">
             {subtitle}
-          </ThemedText>
+          </BaseText>
         )}
       </View>
       {trailing}

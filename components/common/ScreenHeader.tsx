@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useTheme } from '@/hooks/useTheme';
 
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { HeaderButton } from './HeaderButton';
 
 interface ScreenHeaderProps {
@@ -43,7 +43,7 @@ export function ScreenHeader({
         )}
         {leading}
         <View style={styles.titles}>
-          <ThemedText
+          <BaseText
             role="heading"
             size={onBack ? 'subtitle' : 'headline'}
             weight="bold"
@@ -51,11 +51,11 @@ export function ScreenHeader({
             numberOfLines={1}
           >
             {title}
-          </ThemedText>
+          </BaseText>
           {subtitle !== undefined && (
-            <ThemedText size="caption" color="onHeaderSecondary" numberOfLines={2}>
+            <BaseText size="caption" color="onHeaderSecondary" numberOfLines={2}>
               {subtitle}
-            </ThemedText>
+            </BaseText>
           )}
         </View>
         {action}

@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppPressable } from './AppPressable';
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { Icon, type IconName } from './Icon';
 
 const TRACK_PADDING = 3;
@@ -44,9 +44,9 @@ export function SegmentedControl<Value extends string>({
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             {option.icon && <Icon name={option.icon} size={16} color={color} />}
-            <ThemedText size="small" weight={isSelected ? 'bold' : 'medium'} color={color}>
+            <BaseText size="small" weight={isSelected ? 'bold' : 'medium'} color={color}>
               {option.label}
-            </ThemedText>
+            </BaseText>
           </AppPressable>
         );
       })}

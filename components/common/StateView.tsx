@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { Button } from './Button';
 import { type IconName } from './Icon';
 import { StateIllustration } from './StateIllustration';
@@ -20,12 +20,12 @@ export function StateView({ icon, title, message, action }: StateViewProps): Rea
   return (
     <View style={styles.container}>
       <StateIllustration icon={icon} />
-      <ThemedText role="heading" size="subtitle" weight="bold" isCentered style={styles.title}>
+      <BaseText role="heading" size="subtitle" weight="bold" isCentered style={styles.title}>
         {title}
-      </ThemedText>
-      <ThemedText color="textSecondary" isCentered style={styles.message}>
+      </BaseText>
+      <BaseText color="textSecondary" isCentered style={styles.message}>
         {message}
-      </ThemedText>
+      </BaseText>
       {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
     </View>
   );

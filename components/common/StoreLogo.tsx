@@ -5,7 +5,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { type Store } from '@/lib/api/types';
 import { getStoreInitial } from '@/lib/format/storeInitial';
 
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { RemoteImage } from './RemoteImage';
 
 interface StoreLogoProps {
@@ -16,9 +16,9 @@ interface StoreLogoProps {
 export function StoreLogo({ store, size = 40 }: StoreLogoProps): ReactElement {
   const styles = useStyles();
   const initial = (
-    <ThemedText size="subtitle" weight="bold" color="primary" allowFontScaling={false}>
+    <BaseText size="subtitle" weight="bold" color="primary" allowFontScaling={false}>
       {getStoreInitial(store.name)}
-    </ThemedText>
+    </BaseText>
   );
 
   return (

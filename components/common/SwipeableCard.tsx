@@ -8,7 +8,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppPressable } from './AppPressable';
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 
@@ -59,9 +59,9 @@ export function SwipeableCard({
         <View aria-hidden style={styles.actionPanel}>
           <View style={styles.action}>
             <Icon name="trash-outline" size={22} color="onFill" />
-            <ThemedText size="small" weight="semibold" color="onFill">
+            <BaseText size="small" weight="semibold" color="onFill">
               {removeLabel}
-            </ThemedText>
+            </BaseText>
           </View>
         </View>
       )}

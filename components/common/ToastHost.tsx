@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { type ToastOptions } from '@/services/toast';
 
 import { AppPressable } from './AppPressable';
-import { ThemedText } from './ThemedText';
+import { BaseText } from './BaseText';
 import { Icon } from './Icon';
 
 // Clears the buy bar, which is taller than the tab bar.
@@ -46,14 +46,14 @@ function ToastMessage({ props, isVisible, hide }: ToastConfigParams<ToastOptions
   return (
     <View role="alert" aria-hidden={!isVisible} style={styles.toast}>
       <Icon {...TONE_ICONS[tone]} />
-      <ThemedText weight="medium" color="onToast" style={styles.message}>
+      <BaseText weight="medium" color="onToast" style={styles.message}>
         {message}
-      </ThemedText>
+      </BaseText>
       {action && (
         <AppPressable onPress={handleActionPress} style={styles.action}>
-          <ThemedText weight="bold" color="toastAction">
+          <BaseText weight="bold" color="toastAction">
             {action.label}
-          </ThemedText>
+          </BaseText>
         </AppPressable>
       )}
     </View>

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Card } from '@/components/common/Card';
 import { Label } from '@/components/common/Label';
 import { StoreLogo } from '@/components/common/StoreLogo';
@@ -30,14 +30,14 @@ export function CouponCard({ coupon, now, isHighlighted }: CouponCardProps): Rea
         <StoreLogo store={coupon.store} size={46} />
         <View style={styles.texts}>
           <View style={styles.storeRow}>
-            <ThemedText size="caption" color="textSecondary" numberOfLines={1} style={styles.texts}>
+            <BaseText size="caption" color="textSecondary" numberOfLines={1} style={styles.texts}>
               {applyRtlBase(coupon.store.name)}
-            </ThemedText>
+            </BaseText>
             {isHighlighted && (
               <Label text={COUPON_STRINGS.highlighted} tone="accent" icon="notifications" />
             )}
           </View>
-          <ThemedText weight="semibold">{formatCouponDescription(coupon.descriptionAr)}</ThemedText>
+          <BaseText weight="semibold">{formatCouponDescription(coupon.descriptionAr)}</BaseText>
         </View>
       </View>
       <Perforation />

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -27,9 +27,9 @@ export function CouponCode({ coupon, now }: CouponCodeProps): ReactElement {
     <View style={styles.container}>
       <View style={styles.codeRow}>
         <View style={styles.codeBox}>
-          <ThemedText size="subtitle" weight="bold" color="accent" isCentered style={styles.code}>
+          <BaseText size="subtitle" weight="bold" color="accent" isCentered style={styles.code}>
             {isolateLtr(coupon.code)}
-          </ThemedText>
+          </BaseText>
         </View>
         <Button
           label={COUPON_STRINGS.copy}
@@ -45,13 +45,13 @@ export function CouponCode({ coupon, now }: CouponCodeProps): ReactElement {
           size={14}
           color={expiryColor}
         />
-        <ThemedText
+        <BaseText
           size="caption"
           weight={expiry.isUrgent ? 'semibold' : 'regular'}
           color={expiryColor}
         >
           {expiry.text}
-        </ThemedText>
+        </BaseText>
       </View>
     </View>
   );

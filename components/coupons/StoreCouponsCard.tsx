@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { SPACING } from '@/constants/layout';
@@ -26,19 +26,19 @@ export function StoreCouponsCard({ storeId }: { storeId: string }): ReactElement
   return (
     <Card style={styles.card}>
       <View>
-        <ThemedText role="heading" size="subtitle" weight="bold">
+        <BaseText role="heading" size="subtitle" weight="bold">
           {COUPON_STRINGS.storeCoupons(store.name)}
-        </ThemedText>
-        <ThemedText size="caption" color="textSecondary">
+        </BaseText>
+        <BaseText size="caption" color="textSecondary">
           {COUPON_STRINGS.storeCouponsNote}
-        </ThemedText>
+        </BaseText>
       </View>
       {storeCoupons.slice(0, MAX_COUPON_COUNT).map((coupon) => (
         <Fragment key={coupon.id}>
           <Perforation />
-          <ThemedText weight="semibold" style={styles.description}>
+          <BaseText weight="semibold" style={styles.description}>
             {formatCouponDescription(coupon.descriptionAr)}
-          </ThemedText>
+          </BaseText>
           <CouponCode coupon={coupon} now={now} />
         </Fragment>
       ))}

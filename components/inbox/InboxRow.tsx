@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { SwipeableCard } from '@/components/common/SwipeableCard';
@@ -43,17 +43,17 @@ export const InboxRow = memo(function InboxRow({ entry }: { entry: InboxEntry })
       <IconTile {...TYPE_APPEARANCES[entry.type]} size={INBOX_ICON_SIZE} />
       <View style={styles.texts}>
         <View style={styles.line}>
-          <ThemedText weight={isRead ? 'regular' : 'bold'} numberOfLines={2} style={styles.texts}>
+          <BaseText weight={isRead ? 'regular' : 'bold'} numberOfLines={2} style={styles.texts}>
             {applyRtlBase(title)}
-          </ThemedText>
-          <ThemedText size="caption" color="textSecondary" style={styles.time}>
+          </BaseText>
+          <BaseText size="caption" color="textSecondary" style={styles.time}>
             {time}
-          </ThemedText>
+          </BaseText>
         </View>
         <View style={styles.line}>
-          <ThemedText size="small" color="textSecondary" numberOfLines={4} style={styles.texts}>
+          <BaseText size="small" color="textSecondary" numberOfLines={4} style={styles.texts}>
             {applyRtlBase(body)}
-          </ThemedText>
+          </BaseText>
           {/* Keeps its room when read, so that the text does not wrap anew. */}
           <View style={[styles.dot, !isRead && styles.unreadDot]} />
         </View>

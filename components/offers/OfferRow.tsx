@@ -3,7 +3,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Icon } from '@/components/common/Icon';
 import { StoreLogo } from '@/components/common/StoreLogo';
 import { TONE_COLORS } from '@/constants/colors';
@@ -33,16 +33,16 @@ export function OfferRow({ product, offer }: OfferRowProps): ReactElement {
     >
       <StoreLogo store={offer.store} />
       <View style={styles.texts}>
-        <ThemedText weight="semibold" numberOfLines={1}>
+        <BaseText weight="semibold" numberOfLines={1}>
           {applyRtlBase(offer.store.name)}
-        </ThemedText>
-        <ThemedText size="caption" weight="medium" color={TONE_COLORS[tone].foreground}>
+        </BaseText>
+        <BaseText size="caption" weight="medium" color={TONE_COLORS[tone].foreground}>
           {text}
-        </ThemedText>
+        </BaseText>
       </View>
-      <ThemedText weight="bold" color={offer.inStock ? 'primary' : 'textSecondary'}>
+      <BaseText weight="bold" color={offer.inStock ? 'primary' : 'textSecondary'}>
         {price}
-      </ThemedText>
+      </BaseText>
       <Icon name="chevron-back" size={18} color="textSecondary" />
     </AppPressable>
   );

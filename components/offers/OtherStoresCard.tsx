@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
 import { Banner } from '@/components/common/Banner';
+import { BaseText } from '@/components/common/BaseText';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { SPACING } from '@/constants/layout';
@@ -21,9 +21,9 @@ export function OtherStoresCard({ product }: { product: Product }): ReactElement
   const summary = summarizeOffers(product, offers);
   return (
     <Card style={styles.card}>
-      <ThemedText role="heading" size="subtitle" weight="bold">
+      <BaseText role="heading" size="subtitle" weight="bold">
         {OFFER_STRINGS.title}
-      </ThemedText>
+      </BaseText>
       {summary && (
         <Banner
           icon={summary.tone === 'positive' ? 'storefront' : 'checkmark-circle'}

@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Button } from '@/components/common/Button';
 import { WatchButton } from '@/components/watchlist/WatchButton';
 import { SPACING } from '@/constants/layout';
@@ -20,9 +20,9 @@ export function BuyBar({ product }: { product: Product }): ReactElement {
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
-      <ThemedText size="caption" color={isOffline ? 'warning' : 'textSecondary'} isCentered>
+      <BaseText size="caption" color={isOffline ? 'warning' : 'textSecondary'} isCentered>
         {isOffline ? PRODUCT_STRINGS.buyOffline : PRODUCT_STRINGS.affiliateNote}
-      </ThemedText>
+      </BaseText>
       <View style={styles.actions}>
         <Button
           label={PRODUCT_STRINGS.buy(product.store.name)}

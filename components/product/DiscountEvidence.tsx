@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Icon } from '@/components/common/Icon';
 import { TONE_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -24,10 +24,10 @@ export function DiscountEvidence({ product }: { product: Product }): ReactElemen
     <View accessible style={[styles.panel, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={24} color={foreground} />
       <View style={styles.texts}>
-        <ThemedText weight="bold" color={foreground}>
+        <BaseText weight="bold" color={foreground}>
           {DISCOUNT_STATUS_LABELS[status]}
-        </ThemedText>
-        <ThemedText size="small">{describeDiscountEvidence(product)}</ThemedText>
+        </BaseText>
+        <BaseText size="small">{describeDiscountEvidence(product)}</BaseText>
       </View>
     </View>
   );

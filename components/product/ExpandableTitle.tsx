@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Icon } from '@/components/common/Icon';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { PRODUCT_STRINGS } from '@/constants/strings/product';
@@ -20,14 +20,14 @@ export function ExpandableTitle({ title }: { title: string }): ReactElement {
 
   return (
     <View>
-      <ThemedText
+      <BaseText
         role="heading"
         size="subtitle"
         weight="semibold"
         numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
       >
         {applyRtlBase(title)}
-      </ThemedText>
+      </BaseText>
       {isCollapsible && (
         <AppPressable
           aria-label={toggleLabel}
@@ -35,9 +35,9 @@ export function ExpandableTitle({ title }: { title: string }): ReactElement {
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.toggle}
         >
-          <ThemedText size="small" weight="semibold" color="accent">
+          <BaseText size="small" weight="semibold" color="accent">
             {toggleLabel}
-          </ThemedText>
+          </BaseText>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={14} color="accent" />
         </AppPressable>
       )}

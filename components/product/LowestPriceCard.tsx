@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Card } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
@@ -36,13 +36,13 @@ export function LowestPriceCard({ product, chart }: LowestPriceCardProps): React
     <Card accessible style={styles.card}>
       <IconTile {...STATUS_APPEARANCE[getLowestPriceStatus(product)]} />
       <View style={styles.texts}>
-        <ThemedText weight="bold">{title}</ThemedText>
-        <ThemedText size="small">{message}</ThemedText>
+        <BaseText weight="bold">{title}</BaseText>
+        <BaseText size="small">{message}</BaseText>
         <View style={styles.trackingRow}>
           <Icon name="calendar-outline" size={13} color="textSecondary" />
-          <ThemedText size="caption" color="textSecondary" style={styles.texts}>
+          <BaseText size="caption" color="textSecondary" style={styles.texts}>
             {LOWEST_PRICE_STRINGS.trackedSince(formatFullDate(product.firstSeenDate))}
-          </ThemedText>
+          </BaseText>
         </View>
       </View>
     </Card>

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Card } from '@/components/common/Card';
 import { ProductImage } from '@/components/common/ProductImage';
 import { WatchButton } from '@/components/watchlist/WatchButton';
@@ -53,12 +53,12 @@ export const ProductCard = memo(function ProductCard({
         </View>
         <View style={styles.details}>
           <View style={styles.names}>
-            <ThemedText size="caption" color="textSecondary" numberOfLines={1}>
+            <BaseText size="caption" color="textSecondary" numberOfLines={1}>
               {applyRtlBase(product.store.name)}
-            </ThemedText>
-            <ThemedText weight="semibold" numberOfLines={2} style={styles.title}>
+            </BaseText>
+            <BaseText weight="semibold" numberOfLines={2} style={styles.title}>
               {applyRtlBase(product.title)}
-            </ThemedText>
+            </BaseText>
           </View>
           <View style={styles.priceRow}>
             <ProductPrice product={product} variant="card" />

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { SPACING } from '@/constants/layout';
@@ -19,9 +19,9 @@ export function ProductListFooter({ query }: { query: ProductPagesResult }): Rea
     return (
       <View style={styles.footer}>
         <Icon name="checkmark-done" color="textSecondary" />
-        <ThemedText size="small" color="textSecondary" isCentered>
+        <BaseText size="small" color="textSecondary" isCentered>
           {LIST_STRINGS.end}
-        </ThemedText>
+        </BaseText>
       </View>
     );
   }
@@ -29,9 +29,9 @@ export function ProductListFooter({ query }: { query: ProductPagesResult }): Rea
   if (!query.isFetchingNextPage && (query.isFetchNextPageError || isOffline)) {
     return (
       <View style={styles.footer}>
-        <ThemedText color="textSecondary" isCentered>
+        <BaseText color="textSecondary" isCentered>
           {isOffline ? LIST_STRINGS.pageOffline : LIST_STRINGS.pageFailed}
-        </ThemedText>
+        </BaseText>
         <Button
           label={COMMON_STRINGS.retry}
           icon="refresh"

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { type Product } from '@/lib/api/types';
@@ -28,18 +28,18 @@ export function ProductPrice({ product, variant }: ProductPriceProps): ReactElem
   return (
     <View accessible role="group" aria-label={describePrice(product)} style={styles.prices}>
       <View style={styles.currentPrice}>
-        <ThemedText size={sizes.amount} weight="bold" color={color}>
+        <BaseText size={sizes.amount} weight="bold" color={color}>
           {formatAmount(currentPrice, currency)}
-        </ThemedText>
-        <ThemedText size={sizes.details} weight="medium" color={color}>
+        </BaseText>
+        <BaseText size={sizes.details} weight="medium" color={color}>
           {getCurrencySymbol(currency)}
-        </ThemedText>
+        </BaseText>
       </View>
       {previousPrice !== null && (
         <View>
-          <ThemedText size={sizes.details} weight="medium" color="textSecondary">
+          <BaseText size={sizes.details} weight="medium" color="textSecondary">
             {formatAmount(previousPrice, currency)}
-          </ThemedText>
+          </BaseText>
           <View style={styles.strikeThrough} />
         </View>
       )}

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Card } from '@/components/common/Card';
 import { StoreLogo } from '@/components/common/StoreLogo';
 import { SPACING } from '@/constants/layout';
@@ -33,12 +33,12 @@ export function ProductSummaryCard({
       <View style={styles.row}>
         <StoreLogo store={product.store} size={36} />
         <View style={styles.store}>
-          <ThemedText size="small" weight="semibold" numberOfLines={1}>
+          <BaseText size="small" weight="semibold" numberOfLines={1}>
             {applyRtlBase(product.store.name)}
-          </ThemedText>
-          <ThemedText size="caption" color="textSecondary">
+          </BaseText>
+          <BaseText size="caption" color="textSecondary">
             {PRODUCT_STRINGS.updated(formatRelativeTime(product.lastImportedAt, now))}
-          </ThemedText>
+          </BaseText>
         </View>
         <LowestPriceBadge product={product} />
       </View>
@@ -49,11 +49,11 @@ export function ProductSummaryCard({
         <OutOfStockLabel product={product} />
       </View>
       {!product.inStock && (
-        <ThemedText size="small" color="textSecondary">
+        <BaseText size="small" color="textSecondary">
           {latestPoint
             ? PRODUCT_STRINGS.outOfStockPrice(formatDate(latestPoint.date))
             : PRODUCT_STRINGS.outOfStockUndatedPrice}
-        </ThemedText>
+        </BaseText>
       )}
       <DiscountEvidence product={product} />
     </Card>

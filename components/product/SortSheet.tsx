@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -51,13 +51,13 @@ export function SortSheet<Sort extends SearchSort>({
               style={[styles.option, isSelected && styles.selectedOption]}
             >
               <Icon name={SORT_ICONS[sort]} color={iconColor} />
-              <ThemedText
+              <BaseText
                 weight={isSelected ? 'bold' : 'medium'}
                 color={isSelected ? 'accent' : 'text'}
                 style={styles.optionLabel}
               >
                 {SORT_LABELS[sort]}
-              </ThemedText>
+              </BaseText>
               <Icon
                 name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
                 size={22}

@@ -2,9 +2,9 @@ import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Icon } from '@/components/common/Icon';
-import { SectionTitle } from '@/components/common/SectionTitle';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { SEARCH_STRINGS } from '@/constants/strings/search';
 import { useRecentSearchesStore } from '@/hooks/useRecentSearchesStore';
@@ -24,11 +24,11 @@ export function RecentSearches({
   return (
     <View style={styles.section}>
       <View style={styles.titleRow}>
-        <SectionTitle title={SEARCH_STRINGS.recentTitle} />
+        <SectionHeading title={SEARCH_STRINGS.recentTitle} />
         <AppPressable onPress={clearQueries} style={styles.clearButton}>
-          <ThemedText size="small" weight="semibold" color="accent">
+          <BaseText size="small" weight="semibold" color="accent">
             {SEARCH_STRINGS.clearRecent}
-          </ThemedText>
+          </BaseText>
         </AppPressable>
       </View>
       <View style={styles.chips}>
@@ -36,9 +36,9 @@ export function RecentSearches({
           <View key={query} style={styles.chip}>
             <AppPressable aria-label={query} onPress={() => onSelect(query)} style={styles.query}>
               <Icon name="time-outline" size={16} color="textSecondary" />
-              <ThemedText size="small" weight="medium" numberOfLines={1} style={styles.queryText}>
+              <BaseText size="small" weight="medium" numberOfLines={1} style={styles.queryText}>
                 {applyRtlBase(query)}
-              </ThemedText>
+              </BaseText>
             </AppPressable>
             <AppPressable
               aria-label={SEARCH_STRINGS.removeRecent(query)}

@@ -2,11 +2,11 @@ import { type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Card } from '@/components/common/Card';
 import { type IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
-import { SectionTitle } from '@/components/common/SectionTitle';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { StateView } from '@/components/common/StateView';
 import { SPACING } from '@/constants/layout';
 import { EXAMPLE_QUERIES, SEARCH_STRINGS } from '@/constants/strings/search';
@@ -45,7 +45,7 @@ export function SearchStart({ onSelect }: { onSelect: (query: string) => void })
         />
       )}
       <View style={styles.section}>
-        <SectionTitle title={SEARCH_STRINGS.examplesTitle} />
+        <SectionHeading title={SEARCH_STRINGS.examplesTitle} />
         <Card style={styles.grid}>
           {EXAMPLES.map(({ query, icon }) => (
             <AppPressable
@@ -55,9 +55,9 @@ export function SearchStart({ onSelect }: { onSelect: (query: string) => void })
               style={styles.example}
             >
               <IconTile icon={icon} size={48} />
-              <ThemedText size="small" weight="medium" isCentered>
+              <BaseText size="small" weight="medium" isCentered>
                 {query}
-              </ThemedText>
+              </BaseText>
             </AppPressable>
           ))}
         </Card>

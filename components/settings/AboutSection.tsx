@@ -5,7 +5,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import appIcon from '@/assets/about-icon.png';
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Divider } from '@/components/common/Divider';
 import { ListRow } from '@/components/common/ListRow';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -27,17 +27,17 @@ export function AboutSection(): ReactElement {
         <View style={styles.identity}>
           <Image source={appIcon} alt="" accessible={false} style={styles.icon} />
           <View>
-            <ThemedText weight="bold">{COMMON_STRINGS.appName}</ThemedText>
+            <BaseText weight="bold">{COMMON_STRINGS.appName}</BaseText>
             {version && (
-              <ThemedText size="caption" color="textSecondary">
+              <BaseText size="caption" color="textSecondary">
                 {SETTINGS_STRINGS.version(isolateLtr(version))}
-              </ThemedText>
+              </BaseText>
             )}
           </View>
         </View>
-        <ThemedText size="small" color="textSecondary">
+        <BaseText size="small" color="textSecondary">
           {SETTINGS_STRINGS.independence} {SETTINGS_STRINGS.affiliateDisclosure}
-        </ThemedText>
+        </BaseText>
       </View>
       {supportUrl ? (
         <>

@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { SectionTitle } from '@/components/common/SectionTitle';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { SPACING } from '@/constants/layout';
 
 export function SettingsSection({
@@ -11,7 +11,7 @@ export function SettingsSection({
 }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
     <View style={styles.section}>
-      <SectionTitle title={title} />
+      <SectionHeading title={title} />
       <Card style={styles.card}>{children}</Card>
     </View>
   );

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Button } from '@/components/common/Button';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { TARGET_PRICE_STRINGS } from '@/constants/strings/watchlist';
@@ -45,14 +45,14 @@ export function TargetPriceForm({
 
   return (
     <>
-      <ThemedText size="small" color="textSecondary">
+      <BaseText size="small" color="textSecondary">
         {TARGET_PRICE_STRINGS.explanation(formatPrice(currentPrice, currency))}
-      </ThemedText>
+      </BaseText>
 
       <View style={styles.fieldGroup}>
-        <ThemedText size="small" weight="semibold">
+        <BaseText size="small" weight="semibold">
           {TARGET_PRICE_STRINGS.fieldLabel}
-        </ThemedText>
+        </BaseText>
         <View style={[styles.field, error !== undefined && styles.invalidField]}>
           <TextInput
             aria-label={TARGET_PRICE_STRINGS.fieldLabel}
@@ -64,14 +64,14 @@ export function TargetPriceForm({
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.input}
           />
-          <ThemedText weight="medium" color="textSecondary">
+          <BaseText weight="medium" color="textSecondary">
             {getCurrencySymbol(currency)}
-          </ThemedText>
+          </BaseText>
         </View>
         {error !== undefined && (
-          <ThemedText role="alert" aria-live="polite" size="small" color="negative">
+          <BaseText role="alert" aria-live="polite" size="small" color="negative">
             {error}
-          </ThemedText>
+          </BaseText>
         )}
       </View>
 
@@ -86,12 +86,12 @@ export function TargetPriceForm({
               onPress={() => changeText(toInputText(price))}
               style={[styles.suggestion, isSelected && styles.selectedSuggestion]}
             >
-              <ThemedText weight="bold" color={isSelected ? 'accent' : 'text'} isCentered>
+              <BaseText weight="bold" color={isSelected ? 'accent' : 'text'} isCentered>
                 {formatPrice(price, currency)}
-              </ThemedText>
-              <ThemedText size="caption" color="textSecondary" isCentered>
+              </BaseText>
+              <BaseText size="caption" color="textSecondary" isCentered>
                 {label}
-              </ThemedText>
+              </BaseText>
             </AppPressable>
           );
         })}

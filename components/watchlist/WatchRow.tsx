@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { Label } from '@/components/common/Label';
 import { ProductImage } from '@/components/common/ProductImage';
 import { SwipeableCard } from '@/components/common/SwipeableCard';
@@ -64,13 +64,13 @@ export const WatchRow = memo(function WatchRow({ watch }: { watch: Watch }): Rea
         style={!isAvailable && styles.dimmedImage}
       />
       <View style={styles.details}>
-        <ThemedText
+        <BaseText
           weight="semibold"
           color={isAvailable ? 'text' : 'textSecondary'}
           numberOfLines={2}
         >
           {applyRtlBase(product.title)}
-        </ThemedText>
+        </BaseText>
         {isAvailable && (
           <View style={styles.wrappingRow}>
             {/* The row compares with the price at watching, not with the store's old price. */}
@@ -78,9 +78,9 @@ export const WatchRow = memo(function WatchRow({ watch }: { watch: Watch }): Rea
             <Label text={change.text} {...CHANGE_APPEARANCES[change.direction]} />
           </View>
         )}
-        <ThemedText size="caption" color="textSecondary">
+        <BaseText size="caption" color="textSecondary">
           {priceAtWatch}
-        </ThemedText>
+        </BaseText>
         {labels.length > 0 && (
           <View style={[styles.wrappingRow, styles.labels]}>
             {labels.map((label) => (

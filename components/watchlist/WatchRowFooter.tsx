@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppSwitch } from '@/components/common/AppSwitch';
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { RADAR_STRINGS } from '@/constants/strings/watchlist';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -16,9 +16,9 @@ export function WatchRowFooter({ watch }: { watch: Watch }): ReactElement {
 
   return (
     <View style={styles.footer}>
-      <ThemedText size="small" color="textSecondary" style={styles.text}>
+      <BaseText size="small" color="textSecondary" style={styles.text}>
         {watch.isAvailable ? RADAR_STRINGS.notifyRise : RADAR_STRINGS.unavailableHint}
-      </ThemedText>
+      </BaseText>
       {watch.isAvailable ? (
         <AppSwitch
           // Otherwise the thumb animates when the list reuses the row for another product.
@@ -29,9 +29,9 @@ export function WatchRowFooter({ watch }: { watch: Watch }): ReactElement {
         />
       ) : (
         <AppPressable onPress={() => void removeWithUndo(watch)} style={styles.removeButton}>
-          <ThemedText size="small" weight="bold" color="negative">
+          <BaseText size="small" weight="bold" color="negative">
             {RADAR_STRINGS.remove}
-          </ThemedText>
+          </BaseText>
         </AppPressable>
       )}
     </View>

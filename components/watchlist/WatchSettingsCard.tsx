@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppSwitch } from '@/components/common/AppSwitch';
-import { ThemedText } from '@/components/common/ThemedText';
+import { BaseText } from '@/components/common/BaseText';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
@@ -62,11 +62,11 @@ export function WatchSettingsCard({ product }: { product: Product }): ReactEleme
         onPress={() => setIsSheetVisible(true)}
         trailing={
           targetPrice ? (
-            <ThemedText weight="bold">{formatPrice(targetPrice, product.currency)}</ThemedText>
+            <BaseText weight="bold">{formatPrice(targetPrice, product.currency)}</BaseText>
           ) : (
-            <ThemedText size="small" color="textSecondary">
+            <BaseText size="small" color="textSecondary">
               {TARGET_PRICE_STRINGS.notSet}
-            </ThemedText>
+            </BaseText>
           )
         }
       />

@@ -11,21 +11,21 @@ import {
 } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
-interface ThemedTextProps extends TextProps {
+interface BaseTextProps extends TextProps {
   size?: TextSize;
   weight?: FontWeight;
   color?: ColorName;
   isCentered?: boolean;
 }
 
-export function ThemedText({
+export function BaseText({
   size = 'body',
   weight = 'regular',
   color = 'text',
   isCentered = false,
   style,
   ...textProps
-}: ThemedTextProps): ReactElement {
+}: BaseTextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Text

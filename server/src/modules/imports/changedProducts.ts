@@ -1,8 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { getToday } from '../../context.js';
 import { buildBulkInsert } from '../../db/bulkWrite.js';
-import { isAnyOf } from '../../db/conditions.js';
 import { priceIntervals, products } from '../../db/schema/products.js';
 import { groupBy } from '../../lib/groupBy.js';
 import { setPoint } from '../pricing/priceHistory.js';
@@ -17,6 +16,7 @@ import { indexTitles, type ProductTitle } from '../search/searchIndex.js';
 import type { FingerprintedItem, ImportRun } from './importRun.js';
 import { shouldDeferPrice } from './outliers.js';
 import { isSameProduct } from './productIdentity.js';
+import { hasAnyExternalId } from './productLookup.js';
 
 async function insertProducts(run: ImportRun, items: FingerprintedItem[]): Promise<void> {
   if (items.length === 0) return;
@@ -78,7 +78,7 @@ export async function saveChangedProducts(
   const externalIds = items.map(({ externalId }) => externalId);
   const knownProducts = await loadTrackedProducts(
     run.transaction,
-    and(eq(products.storeId, run.storeId), isAnyOf(products.externalId, externalIds)),
+    hasAnyExternalId(run.storeId, externalIds),
   );
   const candidatesById = groupBy(knownProducts, ({ product }) => product.externalId);
 

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 
-import { priceIntervals, products } from '../../db/schema/products.js';
+import { priceIntervals } from '../../db/schema/products.js';
 import { addDays } from '../../lib/marketDate.js';
 import type { FingerprintedItem, ImportRun } from './importRun.js';
+import { buildProductLookup } from './productLookup.js';
 
 /**
  * Most rows repeat yesterday's. For those, extending the last price interval is the whole change,
@@ -19,9 +20,8 @@ export async function extendUnchangedProducts(
       ${sql.param(items.map(({ fingerprint }) => fingerprint))}::text[],
       ${sql.param(items.map(({ price }) => price))}::bigint[]
     ) as item(external_id, fingerprint, current_price)
-    join ${products} using (external_id, fingerprint, current_price)
-    where products.store_id = ${storeId}
-      and products.is_available and products.in_stock and products.has_full_history
+    join ${buildProductLookup(storeId)} using (external_id, fingerprint, current_price)
+    where products.is_available and products.in_stock and products.has_full_history
       and products.deferred_price is null
       and price_intervals.product_id = products.id
       and price_intervals.start_date = products.last_interval_starts_on

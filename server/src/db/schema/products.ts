@@ -58,7 +58,7 @@ export const products = pgTable(
     realDiscountPct: smallint('real_discount_pct').notNull(),
     discountStatus: text('discount_status').$type<DiscountStatus>(),
     isLowest: boolean('is_lowest').notNull(),
-    hasFullHistory: boolean('has_full_history').notNull(),
+    nextThresholdOn: date('next_threshold_on'),
     firstSeenOn: date('first_seen_on').notNull(),
     dealStartedOn: date('deal_started_on'),
     lastDropOn: date('last_drop_on'),

@@ -21,8 +21,8 @@ export async function extendUnchangedProducts(
       ${sql.param(items.map(({ price }) => price))}::bigint[]
     ) as item(external_id, fingerprint, current_price)
     join ${buildProductLookup(storeId)} using (external_id, fingerprint, current_price)
-    where products.is_available and products.in_stock and products.has_full_history
-      and products.deferred_price is null
+    where products.is_available and products.in_stock and products.deferred_price is null
+      and (products.next_threshold_on is null or products.next_threshold_on > ${date})
       and price_intervals.product_id = products.id
       and price_intervals.start_date = products.last_interval_starts_on
       and price_intervals.end_date between ${addDays(date, -1)} and ${date}

@@ -1,4 +1,4 @@
-import type { MarketDate } from '../../lib/marketDate.js';
+import { addDays, type MarketDate } from '../../lib/marketDate.js';
 import type { Money } from '../../lib/money.js';
 import { assessDiscount, FULL_HISTORY_POINT_COUNT, type Discount } from './discount.js';
 import {
@@ -18,8 +18,8 @@ export interface PriceSummary extends Discount {
   lowestPrice: Money;
   highestPrice: Money;
   isLowest: boolean;
-  /** Once true, another point at an unchanged price cannot change the summary. */
-  hasFullHistory: boolean;
+  /** Until this date, further daily points at an unchanged price leave the summary as it is. */
+  nextThresholdOn: MarketDate | null;
   firstSeenOn: MarketDate;
   /** The key of the "newest" sort. */
   newestOn: MarketDate;
@@ -32,6 +32,14 @@ export interface Listing {
   currentPrice: Money;
   advertisedPrice: Money | null;
   firstSeenOn: MarketDate;
+}
+
+/** Returns the day on which daily points would reach the next count that a rule depends on. */
+function findNextThresholdDate(lastPointOn: MarketDate, pointCount: number): MarketDate | null {
+  const threshold = [MIN_BADGE_POINT_COUNT, FULL_HISTORY_POINT_COUNT].find(
+    (count) => count > pointCount,
+  );
+  return threshold === undefined ? null : addDays(lastPointOn, threshold - pointCount);
 }
 
 export function summarizePrices(
@@ -54,7 +62,7 @@ export function summarizePrices(
     lowestPrice,
     highestPrice: findHighestPoint(history)?.price ?? currentPrice,
     isLowest: pointCount >= MIN_BADGE_POINT_COUNT && currentPrice <= lowestPrice,
-    hasFullHistory: pointCount >= FULL_HISTORY_POINT_COUNT,
+    nextThresholdOn: lastInterval ? findNextThresholdDate(lastInterval.endDate, pointCount) : null,
     firstSeenOn,
     newestOn: discount.lastDropOn ?? firstSeenOn,
     lastIntervalStartsOn: lastInterval?.startDate ?? null,

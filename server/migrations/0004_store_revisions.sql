@@ -1,2 +1,0 @@
-CREATE SEQUENCE "public"."store_revisions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
-ALTER TABLE "stores" ADD COLUMN "revision" bigint DEFAULT nextval('store_revisions') NOT NULL;

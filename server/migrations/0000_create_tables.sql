@@ -196,7 +196,7 @@ CREATE UNIQUE INDEX "broadcasts_daily_index" ON "broadcasts" USING btree ("kind"
 CREATE INDEX "broadcasts_time_index" ON "broadcasts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "digest_pushes_broadcast_index" ON "digest_pushes" USING btree ("broadcast_id");--> statement-breakpoint
 CREATE INDEX "digest_pushes_pending_index" ON "digest_pushes" USING btree ("id") WHERE "digest_pushes"."push_status" = 'pending';--> statement-breakpoint
-CREATE INDEX "products_external_id_index" ON "products" USING btree ("store_id","external_id");--> statement-breakpoint
+CREATE INDEX "products_external_id_index" ON "products" USING btree ("store_id" text_pattern_ops,"external_id" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "products_gtin_index" ON "products" USING btree ("gtin") WHERE "products"."gtin" is not null;--> statement-breakpoint
 CREATE INDEX "deals_newest_index" ON "products" USING btree ("newest_on" DESC NULLS FIRST,"updated_at" DESC NULLS FIRST,"id") WHERE "products"."is_available" and "products"."discount_pct" >= 1;--> statement-breakpoint
 CREATE INDEX "deals_discount_index" ON "products" USING btree ("discount_pct" DESC NULLS FIRST,"updated_at" DESC NULLS FIRST,"id") WHERE "products"."is_available" and "products"."discount_pct" >= 1;--> statement-breakpoint

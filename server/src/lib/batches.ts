@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 export async function* splitIntoBatches<Item>(
   items: AsyncIterable<Item> | Iterable<Item>,
   batchSize: number,
@@ -11,4 +13,9 @@ export async function* splitIntoBatches<Item>(
     }
   }
   if (batch.length > 0) yield batch;
+}
+
+/** Produces the next batch while the consumer waits, such as for the database. */
+export function readAhead<Batch>(batches: AsyncIterable<Batch>): AsyncIterable<Batch> {
+  return Readable.from(batches, { highWaterMark: 1 });
 }

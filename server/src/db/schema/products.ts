@@ -70,7 +70,11 @@ export const products = pgTable(
     const isDeal = sql`${table.isAvailable} and ${table.discountPct} >= 1`;
     // `nullsFirst` makes the index order equal to that of a plain ORDER BY ... DESC.
     return [
-      index('products_external_id_index').on(table.storeId, table.externalId),
+      // `text_pattern_ops` compares bytes, which is faster than the database's collation.
+      index('products_external_id_index').on(
+        table.storeId.op('text_pattern_ops'),
+        table.externalId.op('text_pattern_ops'),
+      ),
       index('products_gtin_index')
         .on(table.gtin)
         .where(sql`${table.gtin} is not null`),

@@ -2,8 +2,8 @@ import { and, eq } from 'drizzle-orm';
 
 import { products } from '../../db/schema/products.js';
 import { stores } from '../../db/schema/stores.js';
-import { splitIntoBatches } from '../../lib/batches.js';
-import type { FeedItem, RowSource } from '../feeds/rowTypes.js';
+import { readAhead, splitIntoBatches } from '../../lib/batches.js';
+import type { FeedItem, ParsedRow, RowSource } from '../feeds/rowTypes.js';
 import { saveChangedProducts } from './changedProducts.js';
 import { refreshExpiredStoreDeals } from './expiredDeals.js';
 import { assertFewRejections, assertFewRemovals } from './importGuards.js';
@@ -22,6 +22,14 @@ export interface FeedResult extends RejectionLog {
   unavailableCount: number;
 }
 
+async function* prepareBatches(
+  rows: RowSource<FeedItem>,
+): AsyncGenerator<ParsedRow<FingerprintedItem>[]> {
+  for await (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
+    yield batch.map((row) => ('item' in row ? { ...row, item: addFingerprint(row.item) } : row));
+  }
+}
+
 /** Brings the store's products and histories to the state that `rows` describe. */
 export async function applyFeed(
   run: ImportRun,
@@ -38,11 +46,11 @@ export async function applyFeed(
   const rejectionLog = createRejectionLog();
   let rowCount = 0;
   let deferredCount = 0;
-  for await (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
+  for await (const batch of readAhead(prepareBatches(rows))) {
     signal.throwIfAborted();
     const items: FingerprintedItem[] = [];
     for (const row of await stageIds(run, batch)) {
-      if ('item' in row) items.push(addFingerprint(row.item));
+      if ('item' in row) items.push(row.item);
       else addRejection(rejectionLog, row);
     }
     const changedItems = await extendUnchangedProducts(run, items);

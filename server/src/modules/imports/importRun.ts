@@ -21,5 +21,5 @@ export interface FingerprintedItem extends FeedItem {
 export function addFingerprint(item: FeedItem): FingerprintedItem {
   const { title, buyUrl, imageUrls, gtin, categoryId, price, advertisedPrice, inStock } = item;
   const fields = [title, buyUrl, imageUrls, gtin, categoryId, price, advertisedPrice, inStock];
-  return { ...item, fingerprint: hash('md5', fields.join('\0'), 'base64url') };
+  return { fingerprint: hash('md5', fields.join('\0'), 'base64url'), ...item };
 }

@@ -1,21 +1,21 @@
 import { sql } from 'drizzle-orm';
 
 import { products } from '../../db/schema/products.js';
-import type { FeedItem, ParsedRow } from '../feeds/rowTypes.js';
-import type { ImportRun } from './importRun.js';
+import type { ParsedRow } from '../feeds/rowTypes.js';
+import type { FingerprintedItem, ImportRun } from './importRun.js';
 
 // The ids of the feed are staged in PostgreSQL, so that memory stays flat as the feed grows.
 
 export async function createIdStagingTable({ transaction }: ImportRun): Promise<void> {
   await transaction.execute(sql`
-    create temporary table staged_ids (external_id text primary key) on commit drop`);
+    create temporary table staged_ids (external_id text collate "C" primary key) on commit drop`);
 }
 
 /** Stages the ids of `rows`, and returns the rows with each repeat of an id as a rejection. */
 export async function stageIds(
   { transaction }: ImportRun,
-  rows: ParsedRow<FeedItem>[],
-): Promise<ParsedRow<FeedItem>[]> {
+  rows: ParsedRow<FingerprintedItem>[],
+): Promise<ParsedRow<FingerprintedItem>[]> {
   // A rejected row's id is staged too, so that its product keeps its last state.
   const externalIds = rows.flatMap((row) => ('item' in row ? row.item.externalId : (row.id ?? [])));
   const inserted = await transaction.execute<{ external_id: string }>(sql`

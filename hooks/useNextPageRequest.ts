@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { type ProductPagesResult } from './useProductPages';
@@ -10,8 +11,14 @@ export function useNextPageRequest(query: ProductPagesResult): () => void {
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
   const lastProductId = data?.at(-1)?.id;
   const [reachedProductId, setReachedProductId] = useState<string>();
+  // A hidden list can measure as empty, and would then report its end after every page.
+  const isFocused = useIsFocused();
   const shouldFetch =
-    reachedProductId === lastProductId && hasNextPage && !isFetching && !isFetchNextPageError;
+    isFocused &&
+    reachedProductId === lastProductId &&
+    hasNextPage &&
+    !isFetching &&
+    !isFetchNextPageError;
 
   useEffect(() => {
     if (shouldFetch) void fetchNextPage();

@@ -2,6 +2,7 @@ import {
   getButton,
   getCard,
   getHeading,
+  getRadio,
   getTab,
   getToast,
   launchApp,
@@ -9,6 +10,7 @@ import {
 } from '../support/app';
 import { API_URL, fetchDeals } from '../support/backend';
 import { expect, test } from '../support/fixtures';
+import { recordAnsweredRequests } from '../support/network';
 import { HEADPHONES, importFeed, STORE_NAME } from '../support/operator';
 
 test.beforeEach(async () => {
@@ -42,6 +44,19 @@ for (const pathPrefix of ['/product/', '/p/']) {
     await expect(getCard(page, HEADPHONES.title)).toBeVisible();
   });
 }
+
+test('loads only the first page of Deals behind a linked product', async ({ page }) => {
+  await importFeed(Array.from({ length: 60 }, (_, index) => ({ ...HEADPHONES, id: `p${index}` })));
+  const [product] = await fetchDeals();
+  const requests = recordAnsweredRequests(page, /^\/products$/);
+
+  await launchApp(page, `/product/${product!.id}`);
+  await expect(page.locator('[role=button][aria-label*="ر.س"]').first()).toBeAttached();
+  // A later round trip, by whose end a second page would have arrived.
+  await Promise.all([page.waitForResponse(/range=all/), getRadio(page, 'الكل').click()]);
+
+  expect(requests.map(({ url }) => url.searchParams.get('page'))).toEqual(['1']);
+});
 
 test("opens the store's page from Buy", async ({ page, context }) => {
   await launchApp(page);

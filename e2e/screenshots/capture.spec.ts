@@ -34,6 +34,11 @@ function disableLongTimers() {
   });
 }
 
+function loadImages() {
+  for (const image of document.images) image.loading = 'eager';
+  return Promise.allSettled([...document.images].map((image) => image.decode()));
+}
+
 for (const [screenIndex, [screenName, states]] of Object.entries(STATES_BY_SCREEN).entries()) {
   for (const [stateName, showState] of Object.entries(states)) {
     for (const viewport of VIEWPORTS) {
@@ -46,7 +51,7 @@ for (const [screenIndex, [screenName, states]] of Object.entries(STATES_BY_SCREE
         await expect(subject).toBeInViewport();
         // Waits until the subject has stopped moving.
         await (await subject.elementHandle())!.waitForElementState('stable');
-        await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+        await page.evaluate(loadImages);
 
         for (const colorScheme of ['light', 'dark'] as const) {
           await page.emulateMedia({ colorScheme });

@@ -100,6 +100,7 @@ export const DEALS_STATES: States = {
   },
   async 'sort-sheet'(page) {
     await launchApp(page);
+    await expect(getFirstCard(page)).toBeVisible();
     await getCard(page, 'الترتيب:').click();
     return getRadio(page, 'الأعلى سعرًا');
   },

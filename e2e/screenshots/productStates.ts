@@ -29,9 +29,12 @@ import {
 
 const PRODUCT = /^\/products\/\w+$/;
 const PRICES = /\/prices\?/;
-const GENUINE = (product: Product) => product.discountStatus === 'genuine' && product.isLowest;
 
-async function findDemoProduct(isMatch: (product: Product) => boolean = GENUINE) {
+function isBestDeal({ discountStatus, isLowest }: Product) {
+  return discountStatus === 'genuine' && isLowest;
+}
+
+async function findDemoProduct(isMatch = isBestDeal) {
   for (let pageNumber = 1; ; pageNumber += 1) {
     const products = await fetchDeals(`pageSize=50&page=${pageNumber}`);
     expect(products, 'the demo catalog has a matching product').not.toEqual([]);
@@ -84,7 +87,12 @@ async function showDemoRange(page: Page, rangeLabel: string) {
 }
 
 export const PRODUCT_STATES: States = {
-  ...createLoadStates({ pattern: PRODUCT, openScreen: launchProduct, storedText: 'priceChart' }),
+  // The pattern includes Deals, whose card would fill the screen.
+  ...createLoadStates({
+    pattern: /^\/products/,
+    openScreen: launchProduct,
+    storedText: 'priceChart',
+  }),
   async content(page) {
     await launchProduct(page);
     await expect(getChart(page)).toBeAttached();
@@ -96,7 +104,11 @@ export const PRODUCT_STATES: States = {
     return scrollToCenter(getText(page, 'نبّهني عند الارتفاع أيضًا'));
   },
   async 'other-stores'(page) {
-    await answerRequests(page, /\/offers/, { items: await fetchDeals('pageSize=3') });
+    const product = await findDemoProduct();
+    const items = (await fetchDeals('pageSize=4'))
+      .filter(({ storeId }) => storeId !== product.storeId)
+      .map((offer, index) => ({ ...offer, currentPrice: product.currentPrice + (index - 1) * 20 }));
+    await answerRequests(page, /\/offers/, { items });
     await launchProduct(page);
     await expect(getChart(page)).toBeAttached();
     return scrollToCenter(getHeading(page, 'في متاجر أخرى'));

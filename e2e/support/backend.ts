@@ -4,7 +4,7 @@ import type { ProductPage } from '@/lib/api/types';
 
 import { runQuery } from '../../server/dev/database';
 
-/** Set by globalSetup.ts. */
+/** Set by servers.ts. */
 export const API_URL = process.env.E2E_API_URL!;
 
 export async function queryDatabase(text: string, values?: string[]) {

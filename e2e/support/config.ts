@@ -27,6 +27,7 @@ export function createConfig(suiteName: string, options: SuiteOptions): Playwrig
     testDir: path.join(ROOT_DIRECTORY, 'e2e', suiteName),
     outputDir: path.join(ROOT_DIRECTORY, 'test-results', suiteName),
     globalSetup: path.join(__dirname, 'globalSetup.ts'),
+    globalTeardown: path.join(__dirname, 'globalTeardown.ts'),
     metadata: options,
     // The tests share one database.
     workers: 1,

@@ -14,6 +14,16 @@ const THIRD_PARTY_WARNINGS = [
 /** What Chromium itself logs for a request that fails. */
 const NETWORK_ERRORS = [/^Failed to load resource/, /^WebSocket connection to .* failed/];
 
+/**
+ * Chromium drops a media query's pending change event when `matches` is read, which
+ * react-native-web does on every render. Reading a second query keeps the event.
+ */
+function keepMediaQueryEvents() {
+  const createQuery = window.matchMedia.bind(window);
+  window.matchMedia = (text) =>
+    Object.defineProperty(createQuery(text), 'matches', { get: () => createQuery(text).matches });
+}
+
 /** A fresh install that reaches only loopback, and whose console must stay clean. */
 export const browserTest = baseTest.extend<{ allowsNetworkErrors: boolean }>({
   allowsNetworkErrors: [false, { option: true }],
@@ -38,6 +48,7 @@ export const browserTest = baseTest.extend<{ allowsNetworkErrors: boolean }>({
     );
     // The development bundle connects to Metro, which does not run here.
     await context.routeWebSocket(/\/(hot|message|expo-dev-plugins\/broadcast)$/, () => undefined);
+    await context.addInitScript(keepMediaQueryEvents);
 
     await runTest(context);
 

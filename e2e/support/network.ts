@@ -44,6 +44,8 @@ export async function enableAirplaneMode(page: Page) {
   await page.context().setOffline(true);
 }
 
-export function disableAirplaneMode(page: Page) {
-  return page.context().setOffline(false);
+export async function disableAirplaneMode(page: Page) {
+  // Chromium takes a page that Playwright served for a public one, which must ask for loopback.
+  await page.context().grantPermissions(['local-network-access']);
+  await page.context().setOffline(false);
 }

@@ -45,7 +45,7 @@ test('RTL touch: the readout shows the point that is drawn under the finger', as
       .locator('path[stroke-linejoin]')
       .evaluate((line: SVGPathElement, lengthFraction) => {
         const point = line.getPointAtLength(line.getTotalLength() * lengthFraction);
-        return point.matrixTransform(line.getScreenCTM()!).toJSON();
+        return DOMPoint.fromPoint(point).matrixTransform(line.getScreenCTM()!).toJSON();
       }, fraction);
     await page.touchscreen.tap(x, y);
   }

@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 
-import { connectDatabase, type Database } from './db/client.js';
+import { connectDatabase, type Database, type DatabaseTimeouts } from './db/client.js';
 import { createMarket, type Market } from './lib/market.js';
 import { toMarketDate, type MarketDate } from './lib/marketDate.js';
 import type { Settings } from './settings.js';
@@ -17,9 +17,13 @@ export interface Context {
   market: Market;
 }
 
-export function createContext(settings: Settings, logger: Logger): Context {
+export function createContext(
+  settings: Settings,
+  logger: Logger,
+  timeouts?: DatabaseTimeouts,
+): Context {
   return {
-    database: connectDatabase(settings.DATABASE_URL, logger),
+    database: connectDatabase(settings.DATABASE_URL, logger, timeouts),
     clock: { getNow: () => new Date() },
     logger,
     market: createMarket(settings.MARKET_CURRENCY, settings.MARKET_TIME_ZONE),

@@ -1,4 +1,5 @@
 import { createContext } from './context.js';
+import { isConnectionError } from './db/errors.js';
 import { OperatorError } from './lib/errors.js';
 import { createLogger } from './lib/logger.js';
 import { runEntryPoint, waitForShutdownSignal } from './lib/process.js';
@@ -12,6 +13,13 @@ await runEntryPoint(async () => {
   const logger = createLogger(settings.LOG_LEVEL);
   const context = createContext(settings, logger);
   await assertMarketCurrency(context);
+
+  // graphile-worker does not await the query that completes or fails a job. That job stays locked,
+  // and the schedule queues its task again.
+  process.on('unhandledRejection', (error) => {
+    if (!isConnectionError(error)) throw error;
+    logger.warn({ error }, 'Could not record the outcome of a job');
+  });
 
   const { PUSH_GATEWAY_URL: url, PUSH_GATEWAY_SECRET: secret } = settings;
   const pushSender =

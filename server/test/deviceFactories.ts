@@ -37,6 +37,14 @@ export async function watchProductAt(context: TestContext, price: number, option
   return { device, productId };
 }
 
+/** Returns a new device with a drop alert whose push is pending. */
+export async function createPendingPush(context: TestContext, pushToken = 'token') {
+  const { device } = await watchProductAt(context, 500);
+  await device.register({ pushToken, pushPlatform: 'android' });
+  await importItems(context, [{ price: 450 }]);
+  return device;
+}
+
 /** Returns a sender that accepts and keeps every message. */
 export function createRecordingSender(): PushSender & { messages: PushMessage[] } {
   const messages: PushMessage[] = [];

@@ -3,6 +3,7 @@ import { rateLimit } from 'express-rate-limit';
 import helmet, { type HelmetOptions } from 'helmet';
 
 import type { Context } from '../context.js';
+import { quoteValue } from '../lib/quoteValue.js';
 import { createCatalogRoutes } from '../modules/catalog/catalogRoutes.js';
 import { getCatalogVersion } from '../modules/catalog/catalogVersion.js';
 import { createCouponRoutes } from '../modules/coupons/couponRoutes.js';
@@ -15,7 +16,7 @@ import { createShareRoutes } from '../modules/share/shareRoutes.js';
 import { createWatchRoutes } from '../modules/watches/watchRoutes.js';
 import type { ApiSettings } from '../settings.js';
 import { createErrorHandler } from './errorHandler.js';
-import { ProblemError, quoteValue } from './problem.js';
+import { ProblemError } from './problem.js';
 import { createRequestLog } from './requestLog.js';
 import { createResponseCache } from './responseCache.js';
 import type { Route } from './route.js';

@@ -3,7 +3,7 @@ import { STATUS_CODES } from 'node:http';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-import { isConnectionError } from '../db/errors.js';
+import { isConnectionError, isStatementTimeoutError } from '../db/errors.js';
 import { PROBLEM_STATUSES, ProblemError } from './problem.js';
 
 /** Express and its body parser mark an error in the request with a 4xx `status`. */
@@ -19,6 +19,9 @@ function toProblem(error: unknown): ProblemError {
   }
   if (isConnectionError(error)) {
     return new ProblemError('database_unavailable', 'The database is unreachable; retry shortly');
+  }
+  if (isStatementTimeoutError(error)) {
+    return new ProblemError('database_unavailable', 'The database is busy; retry shortly');
   }
   return new ProblemError('internal_error', 'The server failed to handle the request');
 }

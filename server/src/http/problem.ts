@@ -35,11 +35,3 @@ export class ProblemError extends Error {
     super(detail);
   }
 }
-
-const MAX_QUOTED_LENGTH = 80;
-
-/** Renders a request value for a problem's `detail`, shortened when long. */
-export function quoteValue(value: unknown): string {
-  const text = JSON.stringify(value) ?? 'nothing';
-  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
-}

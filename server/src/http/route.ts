@@ -1,12 +1,15 @@
 import type { Request, RequestHandler } from 'express';
 import { z } from 'zod';
 
+import { quoteValue } from '../lib/quoteValue.js';
 import type { Operation } from './operation.js';
-import { ProblemError, quoteValue } from './problem.js';
+import { ProblemError } from './problem.js';
 import { ResponseBody } from './responseBody.js';
 import type { ResponseCache } from './responseCache.js';
 
 export const PUBLIC_CACHE_CONTROL = 'public, max-age=60';
+
+const MAX_REPORTED_ISSUE_COUNT = 5;
 
 export const deviceIdSchema = z.uuidv4().toLowerCase();
 
@@ -35,7 +38,7 @@ function parsePart(partName: string, schema: z.ZodType | undefined, value: unkno
   const result = schema.safeParse(value, { reportInput: true });
   if (result.success) return result.data;
   const causes = result.error.issues
-    .slice(0, 5)
+    .slice(0, MAX_REPORTED_ISSUE_COUNT)
     .map(
       ({ path, message, input }) =>
         `${[partName, ...path].join('.')}: ${message} (received ${quoteValue(input)})`,

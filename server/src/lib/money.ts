@@ -13,6 +13,12 @@ export function toMoney(majorUnits: number): Money {
   return Math.round(majorUnits * MONEY_SCALE);
 }
 
+/** Returns the size of a change, up or down, as a whole percentage of `oldPrice`. */
+export function calculateChangePct(oldPrice: Money, newPrice: Money): number {
+  // Rounds half up in integer arithmetic.
+  return Math.floor((200 * Math.abs(newPrice - oldPrice) + oldPrice) / (2 * oldPrice));
+}
+
 export function toMajorUnits(amount: Money): number {
   return amount / MONEY_SCALE;
 }

@@ -1,6 +1,7 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { importItems } from '../../../test/catalogFactories.js';
+import { holdTransaction, waitForBlockedQueries } from '../../../test/databaseLocks.js';
 import { createTestDevice, watchProductAt } from '../../../test/deviceFactories.js';
 import { setUpTestContext } from '../../../test/testContext.js';
 import { products } from '../../db/schema/products.js';
@@ -10,33 +11,11 @@ import type { PushSender } from './pushSender.js';
 
 const context = setUpTestContext();
 
-/** Runs `statement` in an open transaction, and returns the function that commits it. */
-async function holdTransaction(statement: string) {
-  const client = await context.database.$client.connect();
-  await client.query(`begin; ${statement}`);
-  return async () => {
-    await client.query('commit');
-    client.release();
-  };
-}
-
-async function waitForBlockedQueries(queryCount: number) {
-  await vi.waitUntil(
-    async () => {
-      const { rowCount } = await context.database.execute(
-        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      );
-      return rowCount === queryCount;
-    },
-    { timeout: 30_000 },
-  );
-}
-
 /** Starts an import of a drop, and holds it between creating its alerts and committing. */
 async function startPausedImport() {
-  const resumeImport = await holdTransaction('lock table imports');
+  const resumeImport = await holdTransaction(context, 'lock table imports');
   const importResult = importItems(context, [{ price: 450 }]);
-  await waitForBlockedQueries(1);
+  await waitForBlockedQueries(context, 1);
   return async () => {
     await resumeImport();
     return importResult;
@@ -47,7 +26,10 @@ test('a reset during an import also deletes the alert of that import', async () 
   const { device } = await watchProductAt(context, 500);
   const finishImport = await startPausedImport();
 
-  await Promise.all([device.reset().expect(204), waitForBlockedQueries(2).then(finishImport)]);
+  await Promise.all([
+    device.reset().expect(204),
+    waitForBlockedQueries(context, 2).then(finishImport),
+  ]);
 
   expect(await context.database.$count(alerts)).toBe(0);
 });
@@ -55,11 +37,14 @@ test('a reset during an import also deletes the alert of that import', async () 
 test('an import skips a device whose deletion commits meanwhile', async () => {
   const { device, productId } = await watchProductAt(context, 500);
   await createTestDevice(context).watch(productId);
-  const commitDeletion = await holdTransaction(`delete from devices where id = '${device.id}'`);
+  const commitDeletion = await holdTransaction(
+    context,
+    `delete from devices where id = '${device.id}'`,
+  );
 
   const [result] = await Promise.all([
     importItems(context, [{ price: 450 }]),
-    waitForBlockedQueries(1).then(commitDeletion),
+    waitForBlockedQueries(context, 1).then(commitDeletion),
   ]);
 
   expect(result.alertCount).toBe(1);
@@ -81,7 +66,7 @@ test("a target set during an import starts from that import's price", async () =
 
   await Promise.all([
     device.watch(productId, { targetPrice: 460 }),
-    waitForBlockedQueries(2).then(finishImport),
+    waitForBlockedQueries(context, 2).then(finishImport),
   ]);
 
   expect(await device.listWatches()).toMatchObject([{ targetPrice: 460, lastNotifiedPrice: 450 }]);

@@ -1,12 +1,11 @@
 import { createHmac } from 'node:crypto';
 import type { IncomingHttpHeaders, ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { inspect } from 'node:util';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { startApiServer, stopApiServer } from '../../http/apiServer.js';
+import { startLoopbackServer } from '../../../test/loopbackServer.js';
 import { createGatewaySender } from './gatewaySender.js';
 import type { PushMessage } from './pushSender.js';
 
@@ -17,16 +16,14 @@ const MESSAGES: PushMessage[] = [
 
 async function startGateway(respond: (response: ServerResponse) => void, timeoutMs?: number) {
   const requests: { headers: IncomingHttpHeaders; body: string }[] = [];
-  const server = await startApiServer(
+  const origin = await startLoopbackServer(
     (request, response) =>
       void text(request).then((body) => {
         requests.push({ headers: request.headers, body });
         respond(response);
       }),
-    { HOST: '127.0.0.1', PORT: 0 },
   );
-  onTestFinished(() => stopApiServer(server));
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/push?key=url-secret`;
+  const url = `${origin}/push?key=url-secret`;
   const clock = { getNow: () => new Date(1_800_000_000_000) };
   return { requests, sender: createGatewaySender(clock, { url, secret: SECRET, timeoutMs }) };
 }
@@ -58,6 +55,16 @@ test("the receipt lists the gateway's invalid tokens", async () => {
   );
 
   expect(await sender.sendBatch(MESSAGES)).toEqual({ invalidTokens: ['token'] });
+});
+
+test('a malformed receipt rejects the batch without quoting its tokens', async () => {
+  const { sender } = await startGateway((response) =>
+    response.setHeader('content-type', 'application/json').end('[abc123]'),
+  );
+
+  await expect(sender.sendBatch(MESSAGES)).rejects.toSatisfy(
+    (error) => !String(error).includes('abc123'),
+  );
 });
 
 test('a 2xx answer without JSON accepts every message', async () => {

@@ -20,7 +20,12 @@ interface GatewayOptions {
 function readReceipt({ statusCode, headers, body }: Response<string>): PushReceipt {
   if (statusCode >= 300) throw new Error(`The push gateway answered with status ${statusCode}`);
   const hasJsonBody = body !== '' && headers['content-type']?.includes('json');
-  return receiptSchema.parse(hasJsonBody ? JSON.parse(body) : {});
+  try {
+    return receiptSchema.parse(hasJsonBody ? JSON.parse(body) : {});
+  } catch {
+    // The message of a syntax error quotes the body, which holds push tokens.
+    throw new Error('The push gateway answered with JSON other than { invalidTokens: string[] }');
+  }
 }
 
 /** Posts signed batches to the operator's gateway, as docs/push-gateway.md specifies. */

@@ -3,7 +3,11 @@ import { Logger, runOnce } from 'graphile-worker';
 import { describe, expect, test, vi } from 'vitest';
 
 import { importItems } from '../../../test/catalogFactories.js';
-import { createRecordingSender, listJobs, watchProductAt } from '../../../test/deviceFactories.js';
+import {
+  createPendingPush,
+  createRecordingSender,
+  listJobs,
+} from '../../../test/deviceFactories.js';
 import { setUpTestContext } from '../../../test/testContext.js';
 import { devices } from '../../db/schema/devices.js';
 import { createPushTasks, deliverPendingPushes, PUSH_BATCH_SIZE } from './pushDelivery.js';
@@ -24,13 +28,6 @@ async function runQueuedJobs(sender: PushSender | undefined) {
   await vi.waitUntil(async () => (await listJobs(context)).every((job) => job.last_error), {
     timeout: 30_000,
   });
-}
-
-async function createPendingPush() {
-  const { device } = await watchProductAt(context, 500);
-  await device.register({ pushToken: 'token', pushPlatform: 'android' });
-  await importItems(context, [{ price: 450 }]);
-  return device;
 }
 
 async function createPendingPushes(pushCount: number) {
@@ -58,7 +55,7 @@ async function deliverMessages() {
 
 describe('the delivery job', () => {
   test('it pushes the same item that the inbox lists', async () => {
-    const device = await createPendingPush();
+    const device = await createPendingPush(context);
     const sender = createRecordingSender();
 
     await runQueuedJobs(sender);
@@ -77,7 +74,7 @@ describe('the delivery job', () => {
   });
 
   test('it stays queued for a retry when the sender fails', async () => {
-    await createPendingPush();
+    await createPendingPush(context);
 
     await runQueuedJobs(failingSender);
 
@@ -85,7 +82,7 @@ describe('the delivery job', () => {
   });
 
   test('without a sender it leaves no job and no pending push', async () => {
-    await createPendingPush();
+    await createPendingPush(context);
 
     await runQueuedJobs(undefined);
 
@@ -96,13 +93,13 @@ describe('the delivery job', () => {
 
 describe('a push', () => {
   test('it never holds the device id', async () => {
-    const device = await createPendingPush();
+    const device = await createPendingPush(context);
 
     expect(JSON.stringify(await deliverMessages())).not.toContain(device.id);
   });
 
   test('its item is marked pushed only once accepted', async () => {
-    const device = await createPendingPush();
+    const device = await createPendingPush(context);
 
     await expect(deliverPendingPushes(context, failingSender)).rejects.toThrow();
     expect(await device.listInbox()).toMatchObject([{ isPushed: false }]);
@@ -112,14 +109,14 @@ describe('a push', () => {
   });
 
   test('it is not sent a day late', async () => {
-    await createPendingPush();
+    await createPendingPush(context);
     context.advanceDays(1);
 
     expect(await deliverMessages()).toEqual([]);
   });
 
   test('it is not sent once the device has withdrawn its token', async () => {
-    const device = await createPendingPush();
+    const device = await createPendingPush(context);
     await device.register({ pushToken: null });
 
     expect(await deliverMessages()).toEqual([]);
@@ -132,7 +129,7 @@ describe('an invalid token', () => {
   };
 
   test('it is dropped', async () => {
-    await createPendingPush();
+    await createPendingPush(context);
 
     await deliverPendingPushes(context, refusingSender);
 
@@ -140,7 +137,7 @@ describe('an invalid token', () => {
   });
 
   test('its item stays in the inbox, not marked pushed', async () => {
-    const device = await createPendingPush();
+    const device = await createPendingPush(context);
 
     await deliverPendingPushes(context, refusingSender);
 
@@ -188,7 +185,7 @@ describe('batches', () => {
   });
 
   test('the batch of a worker that lost its connection is free for the next run', async () => {
-    await createPendingPush();
+    await createPendingPush(context);
     const disconnectingSender: PushSender = {
       async sendBatch() {
         await context.database.execute(sql`

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { TaskList } from 'graphile-worker';
 
 import type { Context } from '../../context.js';
+import { tryAcquireAdvisoryLock } from '../../db/advisoryLock.js';
 import type { Transaction } from '../../db/client.js';
 import { unwrapQueryError } from '../../lib/logger.js';
 import { clearPushTokens } from '../devices/devices.js';
@@ -22,10 +23,7 @@ type SendablePush = PendingPush & { token: string };
  */
 async function tryLockDelivery(transaction: Transaction): Promise<boolean> {
   await transaction.execute(sql`set local idle_in_transaction_session_timeout = '1min'`);
-  const { rows } = await transaction.execute<{ is_locked: boolean }>(
-    sql`select pg_try_advisory_xact_lock(hashtextextended(${PUSH_TASK_NAME}, 0)) as is_locked`,
-  );
-  return rows[0]?.is_locked ?? false;
+  return tryAcquireAdvisoryLock(transaction, PUSH_TASK_NAME);
 }
 
 function toPushMessage({ market }: Context, push: SendablePush): PushMessage {

@@ -1,4 +1,5 @@
-import { ProblemError, quoteValue } from '../../http/problem.js';
+import { ProblemError } from '../../http/problem.js';
+import { quoteValue } from '../../lib/quoteValue.js';
 
 const UNUSED_PRODUCT_ID = 0;
 

@@ -1,6 +1,7 @@
-import { and, eq, lt, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, notExists, or, type SQL } from 'drizzle-orm';
 
 import { getToday, type Context } from '../../context.js';
+import { acquireAdvisoryLock } from '../../db/advisoryLock.js';
 import type { Transaction } from '../../db/client.js';
 import { isAnyOf } from '../../db/conditions.js';
 import { devices, watches } from '../../db/schema/devices.js';
@@ -60,9 +61,7 @@ export function registerDevice(
   return context.database.transaction(async (transaction) => {
     if (pushToken !== null) {
       // A token that no device holds yet has no row to lock.
-      await transaction.execute(
-        sql`select pg_advisory_xact_lock(hashtextextended(${`push_token:${pushToken}`}, 0))`,
-      );
+      await acquireAdvisoryLock(transaction, `push_token:${pushToken}`);
       await lockDevices(
         transaction,
         or(eq(devices.id, deviceId), eq(devices.pushToken, pushToken)),

@@ -1,13 +1,14 @@
-import type { Market } from '../../lib/market.js';
-import type { Money } from '../../lib/money.js';
-import { calculateDiscountPct } from '../pricing/discount.js';
 import {
   ensureRightToLeft,
   formatAmount,
   formatInteger,
+  formatPercent,
   formatPrice,
   shortenText,
-} from './arabicFormat.js';
+} from '../../lib/arabicFormat.js';
+import type { Market } from '../../lib/market.js';
+import { calculateChangePct } from '../../lib/money.js';
+import { calculateDiscountPct } from '../pricing/discount.js';
 import type { InboxItem } from './inboxContract.js';
 import type { Notification } from './notification.js';
 
@@ -19,11 +20,6 @@ const pluralRules = new Intl.PluralRules('ar');
 
 type NotificationText = Pick<InboxItem, 'title' | 'body'>;
 type ProductNotification = Exclude<Notification, { kind: 'coupon' }>;
-
-/** Rounds half up in integer arithmetic. Unlike a discount, a rise can pass 99%. */
-function calculateRisePct(oldPrice: Money, newPrice: Money): number {
-  return Math.floor((200 * (newPrice - oldPrice) + oldPrice) / (2 * oldPrice));
-}
 
 function describeOtherDeals(dealCount: number): string {
   const count = formatInteger(dealCount);
@@ -44,7 +40,7 @@ function describeProduct(notification: ProductNotification, market: Market): Not
   const price = formatPrice(newPrice, market);
   const priceChange = `${name}: من ${formatAmount(oldPrice, market)} إلى ${price}`;
   const offer = `${name} بـ ${price}`;
-  const dropPct = `${formatInteger(calculateDiscountPct(oldPrice, newPrice))}٪`;
+  const dropPct = formatPercent(calculateDiscountPct(oldPrice, newPrice));
 
   switch (notification.kind) {
     case 'drop': {
@@ -56,7 +52,7 @@ function describeProduct(notification: ProductNotification, market: Market): Not
       return { title: `وصل إلى سعرك المستهدف${lowestNote}`, body: priceChange };
     }
     case 'rise': {
-      const risePct = `${formatInteger(calculateRisePct(oldPrice, newPrice))}٪`;
+      const risePct = formatPercent(calculateChangePct(oldPrice, newPrice));
       return { title: `ارتفع السعر ${risePct}`, body: priceChange };
     }
     case 'restock':

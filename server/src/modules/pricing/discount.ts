@@ -1,5 +1,5 @@
 import { addDays, type MarketDate } from '../../lib/marketDate.js';
-import type { Money } from '../../lib/money.js';
+import { calculateChangePct, type Money } from '../../lib/money.js';
 import {
   clipHistory,
   countPoints,
@@ -50,9 +50,7 @@ interface PriceChange {
 /** Returns the fall from `oldPrice` to `newPrice` as a whole percentage from 0 to 99. */
 export function calculateDiscountPct(oldPrice: Money | null, newPrice: Money): number {
   if (oldPrice === null || oldPrice <= newPrice) return 0;
-  // Rounds half up in integer arithmetic.
-  const roundedPct = Math.floor((200 * (oldPrice - newPrice) + oldPrice) / (2 * oldPrice));
-  return Math.min(roundedPct, MAX_DISCOUNT_PCT);
+  return Math.min(calculateChangePct(oldPrice, newPrice), MAX_DISCOUNT_PCT);
 }
 
 function listPriceChanges(history: PriceHistory): PriceChange[] {

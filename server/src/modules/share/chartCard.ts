@@ -1,27 +1,16 @@
 import { html } from 'hono/html';
 
+import { formatDate, formatPrice } from '../../lib/arabicFormat.js';
 import type { Market } from '../../lib/market.js';
 import { countDaysBetween, type MarketDate } from '../../lib/marketDate.js';
 import { toMoney } from '../../lib/money.js';
 import type { PriceChart } from '../catalog/catalogContract.js';
-import { formatPrice } from '../inbox/arabicFormat.js';
 import type { Markup } from './pageLayout.js';
 
 const WIDTH = 320;
 const HEIGHT = 110;
 const LINE_TOP = 6;
 const LINE_BOTTOM = 86;
-
-// A `MarketDate` parses as midnight in UTC.
-const dateFormat = new Intl.DateTimeFormat('ar-u-nu-arab-ca-gregory', {
-  day: 'numeric',
-  month: 'long',
-  timeZone: 'UTC',
-});
-
-export function formatDate(date: MarketDate): string {
-  return dateFormat.format(new Date(date));
-}
 
 /** Draws the points as a step line, dashed across days without a point. Needs two points. */
 export function renderChartCard({ points }: PriceChart, market: Market): Markup | null {

@@ -1,18 +1,19 @@
 import { html } from 'hono/html';
 
+import {
+  ensureRightToLeft,
+  formatAmount,
+  formatDate,
+  formatPercent,
+  formatPrice,
+  shortenText,
+} from '../../lib/arabicFormat.js';
 import type { Market } from '../../lib/market.js';
 import { toMarketDate } from '../../lib/marketDate.js';
 import { toMoney } from '../../lib/money.js';
 import type { PriceChart, Product } from '../catalog/catalogContract.js';
-import {
-  ensureRightToLeft,
-  formatAmount,
-  formatInteger,
-  formatPrice,
-  shortenText,
-} from '../inbox/arabicFormat.js';
 import type { DiscountStatus } from '../pricing/discount.js';
-import { formatDate, renderChartCard } from './chartCard.js';
+import { renderChartCard } from './chartCard.js';
 import { renderIcon, renderPage, type Markup } from './pageLayout.js';
 
 const MAX_TITLE_LENGTH = 120;
@@ -23,8 +24,6 @@ const STATUS_LABELS: Record<DiscountStatus, string> = {
   no_reduction: 'لا خصم فعلي',
   unverified: 'قيد التحقق',
 };
-
-const formatPercent = (percent: number): string => `${formatInteger(percent)}٪`;
 
 function describeEvidence(product: Product, market: Market): string {
   const { discountStatus, referencePrice, realDiscountPct } = product;

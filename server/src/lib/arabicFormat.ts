@@ -1,7 +1,8 @@
 import { LRUCache } from 'lru-cache';
 
-import type { Market } from '../../lib/market.js';
-import { toMajorUnits, type Money } from '../../lib/money.js';
+import type { Market } from './market.js';
+import type { MarketDate } from './marketDate.js';
+import { toMajorUnits, type Money } from './money.js';
 
 const LOCALE = 'ar-u-nu-arab';
 const RIGHT_TO_LEFT_MARK = '\u200f';
@@ -20,8 +21,24 @@ const priceFormats = new LRUCache<string, Intl.NumberFormat>({
     }),
 });
 
+// A `MarketDate` parses as midnight in UTC.
+const dateFormat = new Intl.DateTimeFormat(LOCALE, {
+  calendar: 'gregory',
+  day: 'numeric',
+  month: 'long',
+  timeZone: 'UTC',
+});
+
+export function formatDate(date: MarketDate): string {
+  return dateFormat.format(new Date(date));
+}
+
 export function formatInteger(value: number): string {
   return integerFormat.format(value);
+}
+
+export function formatPercent(percent: number): string {
+  return `${formatInteger(percent)}٪`;
 }
 
 function joinPriceParts(amount: Money, { currency }: Market, partTypes: string[]): string {

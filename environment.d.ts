@@ -1,4 +1,4 @@
-// Expo types every other variable as `any`. docs/release.md describes these.
+// Expo types every other variable as `any`. docs/release.md and development.md describe these.
 declare namespace NodeJS {
   interface ProcessEnv {
     EXPO_PUBLIC_API_URL?: string;
@@ -7,5 +7,7 @@ declare namespace NodeJS {
     GOOGLE_SERVICES_JSON?: string;
     GOOGLE_SERVICES_PLIST?: string;
     CHROMIUM_PATH?: string;
+    PORT?: string;
+    RCT_METRO_PORT?: string;
   }
 }

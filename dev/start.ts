@@ -4,10 +4,8 @@ import { concurrently } from 'concurrently';
 
 const DEFAULT_METRO_PORT = '8081';
 
-// Expo's types make every environment variable `any`.
-const environment: Record<string, string | undefined> = process.env;
-const apiPort = environment.PORT;
-const metroPort = environment.RCT_METRO_PORT || DEFAULT_METRO_PORT;
+const apiPort = process.env.PORT;
+const metroPort = process.env.RCT_METRO_PORT || DEFAULT_METRO_PORT;
 
 function getExpoEnvironment(): Record<string, string> {
   return {
@@ -31,7 +29,7 @@ const { result } = concurrently(
     { command: 'node --import tsx dev/main.ts {@}', cwd: 'server' },
     {
       command: `expo start dev --dev-client --port ${metroPort}`,
-      env: { ...getExpoEnvironment(), ...environment },
+      env: { ...getExpoEnvironment(), ...process.env },
     },
   ],
   {

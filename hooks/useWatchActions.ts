@@ -1,4 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { Keyboard } from 'react-native';
 
 import type { Product, Watch } from '@/lib/api/types';
 import {
@@ -30,6 +31,8 @@ export function useWatchActions(): WatchActions {
 
   return {
     toggleWatch(product) {
+      // On Android the search keyboard would cover the toast.
+      Keyboard.dismiss();
       void impactAsync(ImpactFeedbackStyle.Light);
       // Read at the time of the tap: a rapid second tap can come before the next render.
       const isWatched = product.id in watchlist.store.getState().watches;

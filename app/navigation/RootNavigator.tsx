@@ -36,7 +36,8 @@ export function RootNavigator(): ReactElement {
           name="Product"
           component={ProductScreen}
           getId={({ params }) => params.productId}
-          options={{ title: SCREEN_TITLES.product }}
+          // From iOS 26 the swipe back starts anywhere by default, and would compete with the chart.
+          options={{ title: SCREEN_TITLES.product, fullScreenGestureEnabled: false }}
         />
         <Stack.Screen
           name="Settings"

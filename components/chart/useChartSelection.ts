@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { findNearestIndex } from '@/lib/chart/selection';
 import { type PlotPoint } from '@/lib/chart/stepLine';
 
-/** Under the 8 to 10 points at which the page's scroll and the swipe back claim a touch. */
+/** Under the 8 to 10 points at which the page's scroll claims a touch. */
 const DRAG_ACTIVATION_DISTANCE = 5;
 const SCROLL_ACTIVATION_DISTANCE = 8;
 const HOLD_DURATION_MS = 200;

@@ -42,8 +42,10 @@ export function SwipeableCard({
 
   async function removeCard(): Promise<void> {
     await onRemove();
-    // The list reuses this component for another item.
+    // The list reuses this component for another item. `reset` alone would leave the open row's tap
+    // gesture enabled, which cancels every press on a phone.
     swipeableRef.current?.reset();
+    swipeableRef.current?.close();
     isSwipingRef.current = false;
   }
 

@@ -26,7 +26,13 @@ export function ProductPrice({ product, variant }: ProductPriceProps): ReactElem
   const color = inStock ? 'primary' : 'textSecondary';
 
   return (
-    <View accessible role="group" aria-label={describePrice(product)} style={styles.prices}>
+    // A card's own label has the price, and TalkBack would stop at a nested element too.
+    <View
+      accessible={variant === 'detail'}
+      role="group"
+      aria-label={describePrice(product)}
+      style={styles.prices}
+    >
       <View style={styles.currentPrice}>
         <BaseText size={sizes.amount} weight="bold" color={color}>
           {formatAmount(currentPrice, currency)}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
 
 import { AppPressable } from '@/components/common/AppPressable';
 import { BaseText } from '@/components/common/BaseText';
@@ -7,7 +7,7 @@ import { Button } from '@/components/common/Button';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { TARGET_PRICE_STRINGS } from '@/constants/strings/watchlist';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_SIZES } from '@/constants/typography';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import type { Product } from '@/lib/api/types';
 import { localizeNumeral } from '@/lib/format/digits';
 import { formatPrice, getCurrencySymbol } from '@/lib/format/prices';
@@ -28,6 +28,7 @@ export function TargetPriceForm({
   onSave,
 }: TargetPriceFormProps): ReactElement {
   const styles = useStyles();
+  const { colors, scheme } = useTheme();
   const [text, setText] = useState(targetPrice === null ? '' : toInputText(targetPrice));
   const [error, setError] = useState<string>();
   const { currency, currentPrice } = product;
@@ -39,8 +40,11 @@ export function TargetPriceForm({
 
   function submitForm(): void {
     const result = parseTargetPrice(text, product);
-    if ('error' in result) setError(result.error);
-    else onSave(result.price);
+    if ('price' in result) return onSave(result.price);
+
+    setError(result.error);
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(result.error);
   }
 
   return (
@@ -60,6 +64,8 @@ export function TargetPriceForm({
             onChangeText={changeText}
             onSubmitEditing={submitForm}
             inputMode="decimal"
+            keyboardAppearance={scheme}
+            cursorColor={colors.accentFill}
             maxLength={MAX_INPUT_LENGTH}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.input}
@@ -69,7 +75,7 @@ export function TargetPriceForm({
           </BaseText>
         </View>
         {error !== undefined && (
-          <BaseText role="alert" aria-live="polite" size="small" color="negative">
+          <BaseText role="alert" size="small" color="negative">
             {error}
           </BaseText>
         )}

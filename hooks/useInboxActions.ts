@@ -7,6 +7,7 @@ import type { InboxItem } from '@/lib/api/types';
 import { showToast } from '@/services/toast';
 
 import { INBOX_QUERY_KEY } from './useInbox';
+import { useRefreshProduct } from './useRefreshProduct';
 import { useServices } from './useServices';
 
 interface InboxActions {
@@ -20,6 +21,7 @@ interface InboxActions {
 export function useInboxActions(): InboxActions {
   const { inbox, queryClient } = useServices();
   const navigation = useNavigation();
+  const refreshProduct = useRefreshProduct();
 
   return useMemo(() => {
     async function applyWrite(write: Promise<unknown>): Promise<void> {
@@ -31,6 +33,8 @@ export function useInboxActions(): InboxActions {
       if (couponId) {
         navigation.navigate('Tabs', { screen: 'Coupons', params: { couponId } }, { pop: true });
       } else if (productId) {
+        // The product's screen may be open already, with the price from before the alert.
+        void refreshProduct(productId);
         navigation.navigate('Product', { productId });
       } else {
         navigation.navigate('Tabs', { screen: 'Deals' }, { pop: true });
@@ -55,5 +59,5 @@ export function useInboxActions(): InboxActions {
       removeWithUndo: (item) => applyWrite(inbox.remove(item.id).then(() => offerUndo(item))),
       markAllRead: () => void applyWrite(inbox.markAllRead()),
     };
-  }, [inbox, navigation, queryClient]);
+  }, [inbox, navigation, queryClient, refreshProduct]);
 }

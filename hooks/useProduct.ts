@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { hasProblemCode } from '@/lib/api/errors';
 import type { Product } from '@/lib/api/types';
 import { fetchProduct } from '@/services/catalogApi';
+import { findListedProduct, updateListedProducts } from '@/services/listedProducts';
 
-import { findListedProduct } from './useProductPages';
 import { useServices } from './useServices';
 
 type ProductResult = UseQueryResult<Product> & {
@@ -18,7 +18,11 @@ export function useProduct(productId: string): ProductResult {
   const { api, persister, queryClient, watchlist } = useServices();
   const query = useQuery({
     queryKey: ['product', productId],
-    queryFn: () => fetchProduct(api, productId),
+    async queryFn() {
+      const product = await fetchProduct(api, productId);
+      updateListedProducts(queryClient, [product]);
+      return product;
+    },
     initialData: () =>
       findListedProduct(queryClient, productId) ??
       watchlist.store.getState().watches[productId]?.product,

@@ -1,6 +1,5 @@
 import {
   hashKey,
-  type InfiniteData,
   type QueryClient,
   type QueryPersister as TanstackPersister,
   useInfiniteQuery,
@@ -10,6 +9,7 @@ import {
 import { useEffect } from 'react';
 
 import type { Product, ProductPage } from '@/lib/api/types';
+import { PRODUCT_PAGES_KEY, type ProductPages } from '@/services/listedProducts';
 import {
   MAX_SAVED_PAGE_COUNT,
   type QueryPersister,
@@ -17,9 +17,6 @@ import {
 } from '@/services/queryPersister';
 
 const PAGE_SIZE = 20;
-const KEY_PREFIX = 'productPages';
-
-type ProductPages = InfiniteData<ProductPage>;
 
 export type ProductPagesResult = UseInfiniteQueryResult<Product[]>;
 
@@ -38,7 +35,7 @@ interface ProductPagesOptions {
 export function useProductPages(options: ProductPagesOptions): ProductPagesResult {
   const { listKey, fetchPage, enabled, persister } = options;
   const queryClient = useQueryClient();
-  const queryKey = [KEY_PREFIX, ...listKey];
+  const queryKey = [PRODUCT_PAGES_KEY, ...listKey];
   const queryHash = hashKey(queryKey);
 
   const query = useInfiniteQuery({
@@ -58,27 +55,11 @@ export function useProductPages(options: ProductPagesOptions): ProductPagesResul
 
   return {
     ...query,
-    fetchNextPage: async () => {
-      // By default the next page would cancel a running refresh, and leave old prices above it.
-      if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-      return query.fetchNextPage({ cancelRefetch: false });
-    },
     refetch: (refetchOptions) => {
       keepFirstPage(queryClient, queryHash);
       return query.refetch(refetchOptions);
     },
   };
-}
-
-/** The product as the most recently fetched list has it. */
-export function findListedProduct(queryClient: QueryClient, id: string): Product | undefined {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: [KEY_PREFIX] })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap(({ state }) => (state.data as ProductPages | undefined)?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((product) => product.id === id);
 }
 
 /** Pages shift during an import, so two of them can hold the same product. */

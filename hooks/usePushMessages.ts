@@ -6,6 +6,7 @@ import { localizeDigits } from '@/lib/format/digits';
 import { showToast } from '@/services/toast';
 
 import { useInboxActions } from './useInboxActions';
+import { useRefreshProduct } from './useRefreshProduct';
 import { useServices } from './useServices';
 import { WATCH_SYNC_QUERY_KEY } from './useSync';
 
@@ -13,6 +14,7 @@ import { WATCH_SYNC_QUERY_KEY } from './useSync';
 export function usePushMessages(): void {
   const { push, queryClient } = useServices();
   const { addItem, openItem } = useInboxActions();
+  const refreshProduct = useRefreshProduct();
 
   useEffect(() => push.onOpen(openItem), [push, openItem]);
 
@@ -20,13 +22,8 @@ export function usePushMessages(): void {
     function handleMessage(item: InboxItem): void {
       void addItem(item);
       // The price behind the alert has changed.
-      for (const queryKey of [
-        WATCH_SYNC_QUERY_KEY,
-        ['product', item.productId],
-        ['priceChart', item.productId],
-      ]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
+      void queryClient.invalidateQueries({ queryKey: WATCH_SYNC_QUERY_KEY });
+      if (item.productId) void refreshProduct(item.productId);
       showToast({
         message: localizeDigits(item.title),
         tone: 'info',
@@ -35,5 +32,5 @@ export function usePushMessages(): void {
     }
 
     return push.onMessage(handleMessage);
-  }, [push, queryClient, addItem, openItem]);
+  }, [push, queryClient, addItem, openItem, refreshProduct]);
 }

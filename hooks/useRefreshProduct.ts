@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
-/** Returns the action that refetches every displayed query of a product: itself, chart and offers. */
-export function useRefreshProduct(productId: string): () => Promise<void> {
+/** Returns the action that refetches the displayed queries of a product: itself, chart and offers. */
+export function useRefreshProduct(): (productId: string) => Promise<void> {
   const queryClient = useQueryClient();
-  return () =>
-    queryClient.refetchQueries({
-      type: 'active',
-      predicate: ({ queryKey }) => queryKey.includes(productId),
-    });
+  return useCallback(
+    (productId) =>
+      queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(productId) }),
+    [queryClient],
+  );
 }

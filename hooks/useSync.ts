@@ -1,6 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 
-import { syncInbox } from '@/services/inboxSync';
+import { notifyOfNewItems, syncInbox } from '@/services/inboxSync';
+import { updateListedProducts } from '@/services/listedProducts';
 
 import { INBOX_QUERY_KEY } from './useInbox';
 import { useServices } from './useServices';
@@ -14,7 +16,12 @@ export function useWatchSync(): UseQueryResult<null> {
   const { watchlist } = useServices();
   return useQuery({
     queryKey: WATCH_SYNC_QUERY_KEY,
-    queryFn: () => watchlist.sync().then(() => null),
+    async queryFn({ client }) {
+      await watchlist.sync();
+      const products = watchlist.store.getState().mirror.map((watch) => watch.product);
+      updateListedProducts(client, products);
+      return null;
+    },
     staleTime: 0,
   });
 }
@@ -24,10 +31,11 @@ export function useInboxSync(): UseQueryResult<null> {
   return useQuery({
     queryKey: ['inboxSync'],
     async queryFn({ client }) {
+      // iOS also renders the app when it launches it for the background task, and this sync can
+      // fetch the new items before the task does.
+      const sync = AppState.currentState === 'background' ? notifyOfNewItems : syncInbox;
       // Also after a failure, because the background task may have stored items.
-      await syncInbox(services).finally(() =>
-        client.invalidateQueries({ queryKey: INBOX_QUERY_KEY }),
-      );
+      await sync(services).finally(() => client.invalidateQueries({ queryKey: INBOX_QUERY_KEY }));
       return null;
     },
     staleTime: 0,

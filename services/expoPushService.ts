@@ -55,6 +55,7 @@ export const expoPushService: PushService = {
     if ((await getPermission()) !== 'granted') return;
     await createAndroidChannel();
     await Notifications.scheduleNotificationAsync({
+      // A push of the same item carries this id too, and so replaces this notification.
       identifier: item.id,
       content: {
         title: applyRtlBase(localizeDigits(item.title)),

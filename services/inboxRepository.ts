@@ -19,7 +19,8 @@ export interface InboxRepository {
   markAllRead(): Promise<void>;
   remove(id: string): Promise<void>;
   restore(item: InboxItem): Promise<void>;
-  prune(): Promise<void>;
+  /** Applies the age and count limits. `now` is an ISO 8601 time. */
+  prune(now: string): Promise<void>;
   getNextSince(): Promise<string | undefined>;
   setNextSince(nextSince: string): Promise<void>;
   clear(): Promise<void>;
@@ -57,8 +58,8 @@ export function createInboxRepository(database: Database): InboxRepository {
       const json = JSON.stringify(item);
       await database.execute('UPDATE inbox_items SET item = ? WHERE id = ?', json, item.id);
     },
-    async prune() {
-      const oldestTime = dayjs().subtract(INBOX_RETENTION_DAYS, 'day').toISOString();
+    async prune(now) {
+      const oldestTime = dayjs(now).subtract(INBOX_RETENTION_DAYS, 'day').toISOString();
       await database.execute('DELETE FROM inbox_items WHERE received_at < ?', oldestTime);
       await database.execute(
         `UPDATE inbox_items SET item = NULL

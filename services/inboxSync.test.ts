@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { InboxItem } from '@/lib/api/types';
-import { buildInboxItem, MARKET_TODAY } from '@/test/factories';
+import { buildInboxItem } from '@/test/factories';
 import { startStubServer } from '@/test/stubServer';
 import { createTestServices } from '@/test/testServices';
 
@@ -25,7 +25,7 @@ describe('sync', () => {
 
     expect(server.requests.map(({ query }) => query.since)).toEqual([
       undefined,
-      `${MARKET_TODAY}T00:00:00.000Z`,
+      server.data.nextSince,
     ]);
   });
 
@@ -58,6 +58,16 @@ describe('sync', () => {
     await syncInbox(services);
 
     expect(await services.inbox.list()).toMatchObject([{ id: recentItem.id }]);
+  });
+
+  test("keeps recent items when the phone's clock is a year ahead", async () => {
+    const item = buildItemOfAge(365, 'day');
+    const { server, services } = await setUp([item]);
+    server.data.nextSince = item.receivedAt;
+
+    await syncInbox(services);
+
+    expect(await services.inbox.list()).toHaveLength(1);
   });
 
   test('keeps the newest 500 items, newest first', async () => {

@@ -14,7 +14,8 @@ export function syncInbox({ api, device, inbox }: AppServices): Promise<InboxIte
     // The cursor moves last, so an interruption repeats items and skips none.
     const newItems = await inbox.add(items);
     await inbox.setNextSince(nextSince);
-    await inbox.prune();
+    // By the server's time: a phone whose clock is months ahead would delete every item.
+    await inbox.prune(nextSince);
     return newItems;
   });
 }

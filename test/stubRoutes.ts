@@ -32,6 +32,7 @@ export interface StubData {
   watches: Watch[];
   watchLimit: number;
   inboxItems: InboxItem[];
+  nextSince: string;
   /** By device id. */
   devices: Record<string, DeviceRegistration>;
   events: UsageEvent[];
@@ -135,10 +136,7 @@ export const STUB_ROUTES: StubRoutes = {
     },
   ],
   // Ignores `since`: the widest overlap that the contract allows.
-  listInboxItems: [
-    'GET /inbox',
-    ({ inboxItems }) => ({ items: inboxItems, nextSince: `${MARKET_TODAY}T00:00:00.000Z` }),
-  ],
+  listInboxItems: ['GET /inbox', ({ inboxItems, nextSince }) => ({ items: inboxItems, nextSince })],
   recordEvents: [
     'POST /events',
     (data, { body }) => {

@@ -56,6 +56,7 @@ export async function startStubServer(initialData: Partial<StubData> = {}): Prom
     watches: [],
     watchLimit: 200,
     inboxItems: [],
+    nextSince: new Date().toISOString(),
     devices: {},
     events: [],
     ...initialData,

@@ -20,14 +20,14 @@ import { ProductSummaryCard } from './ProductSummaryCard';
 export function ProductDetail({ product }: { product: Product }): ReactElement {
   // Every range carries the all-time points; this one shares the chart's first request.
   const chart = usePriceChart(product.id, '30d').data;
-  const refreshProduct = useRefreshProduct(product.id);
+  const refreshProduct = useRefreshProduct();
 
   return (
     <>
       <OfflineBanner />
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        refreshControl={<PullToRefresh onRefresh={refreshProduct} />}
+        refreshControl={<PullToRefresh onRefresh={() => refreshProduct(product.id)} />}
       >
         <ProductGallery product={product} />
         <View style={styles.sections}>

@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { type ColorScheme } from '@/constants/colors';
 
-export type ThemePreference = ColorScheme | 'system';
+type ThemePreference = ColorScheme | 'system';
 
 interface PreferencesState {
   theme: ThemePreference;

@@ -12,6 +12,8 @@ const DEVICE_ID_KEY = 'deviceId';
 const DIGEST_KEY = 'isDigestEnabled';
 const RESET_PENDING_KEY = 'isResetPending';
 
+const PUSH_PLATFORM = Platform.select({ ios: 'ios', android: 'android' } as const);
+
 const UUID_V4 = /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/;
 
 export interface Device {
@@ -69,7 +71,7 @@ export function createDevice({ api, push, clearDeviceData }: DeviceDependencies)
         const registration: DeviceRegistration = {
           deviceId,
           pushToken,
-          pushPlatform: Platform.select({ ios: 'ios', android: 'android' }),
+          pushPlatform: PUSH_PLATFORM,
           digestEnabled: await getDigestEnabled(),
           locale: 'ar',
         };

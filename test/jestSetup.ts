@@ -1,9 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// The library's own cleanup first yields to the event loop, where the timers of a mounted screen
+// would update it outside `act`. Importing from `pure` lets this hook be registered before it.
+afterEach(cleanupAsync);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { FakePushService } from '@/dev/FakePushService';
@@ -42,7 +42,7 @@ test('a push updates the row', async () => {
   await findRow();
   server.data.watches[0]!.product = { ...headphones, currentPrice: 360 };
 
-  services.push.emitMessage(buildInboxItem({ productId: headphones.id }));
+  act(() => services.push.emitMessage(buildInboxItem({ productId: headphones.id })));
 
   expect(await screen.findByText(/−٢٠٪/)).toBeOnTheScreen();
 });

@@ -14,7 +14,6 @@ export type ResponseOf<Id extends keyof operations> = operations[Id]['responses'
   ? Body
   : undefined;
 
-export type Category = Schemas['Category'];
 export type CategoryId = Schemas['CategoryId'];
 export type CategoryList = Schemas['CategoryList'];
 export type Coupon = Schemas['Coupon'];

@@ -5,7 +5,7 @@ import { LANE_HEIGHT, SCALE_BOTTOM, SCALE_TOP } from './plotLayout';
 /** How far from the curve a guide may stretch the scale, as a fraction of the curve's price span. */
 const MAX_GUIDE_DISTANCE_RATIO = 0.5;
 
-export interface GuidePrices {
+interface GuidePrices {
   lowest: number;
   highest: number;
   target: number | null;

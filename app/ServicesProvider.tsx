@@ -11,7 +11,7 @@ interface ServicesProviderProps {
 }
 
 export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
-  useEffect(() => startConnectivityMonitor(services.api, services.apiUrl), [services]);
+  useEffect(() => startConnectivityMonitor(services.api), [services]);
 
   return (
     <ServicesContext value={services}>

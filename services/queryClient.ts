@@ -2,16 +2,13 @@ import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { UnreachableError } from '@/lib/api/errors';
 
-const STALE_TIME_MS = 60_000;
+import { reportIfUnreachable } from './connectivity';
 
-/** Puts the app in its offline state, which ends when `/health` answers again. */
-export function reportIfUnreachable(error: unknown): void {
-  if (error instanceof UnreachableError) onlineManager.setOnline(false);
-}
+const STALE_TIME_MS = 60_000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
-    queryCache: new QueryCache({ onError: reportIfUnreachable }),
+    queryCache: createQueryCache(),
     defaultOptions: {
       // Nothing pauses while offline: a query fails at once, and refetches on reconnection.
       queries: {
@@ -21,6 +18,20 @@ export function createQueryClient(): QueryClient {
         staleTime: STALE_TIME_MS,
       },
       mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** A successful retry of a failed query ends the offline state before the next health check. */
+function createQueryCache(): QueryCache {
+  const unreachableQueries = new WeakSet<object>();
+  return new QueryCache({
+    onError(error, query) {
+      if (error instanceof UnreachableError) unreachableQueries.add(query);
+      reportIfUnreachable(error);
+    },
+    onSuccess(_data, query) {
+      if (unreachableQueries.delete(query)) onlineManager.setOnline(true);
     },
   });
 }

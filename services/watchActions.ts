@@ -5,7 +5,7 @@ import { WATCH_STRINGS } from '@/constants/strings/watchlist';
 import { hasProblemCode } from '@/lib/api/errors';
 import type { Product, Watch } from '@/lib/api/types';
 
-import { reportIfUnreachable } from './queryClient';
+import { getOutageStrings, reportIfUnreachable } from './connectivity';
 import { ACTION_VISIBILITY_MS, showToast } from './toast';
 import type { Watchlist } from './watchlist';
 
@@ -17,8 +17,7 @@ export async function addWatch(watchlist: Watchlist, product: Product): Promise<
     return;
   }
 
-  const message = onlineManager.isOnline() ? WATCH_STRINGS.watched : WATCH_STRINGS.watchedOffline;
-  showToast({ message, tone: 'success' });
+  showToast({ message: getOutageStrings()?.watched ?? WATCH_STRINGS.watched, tone: 'success' });
   await saveWatch(watchlist, {
     productId: product.id,
     product,

@@ -12,7 +12,6 @@ import { MissingCouponBanner } from '@/components/coupons/MissingCouponBanner';
 import { SCREEN_TITLES } from '@/constants/strings/common';
 import { COUPON_COUNT_FORMS, COUPON_STRINGS } from '@/constants/strings/coupons';
 import { useCoupons } from '@/hooks/useCoupons';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { formatCount } from '@/lib/format/numbers';
 import { type TabParamList } from '@/lib/navigation';
 
@@ -20,7 +19,6 @@ type CouponsScreenProps = BottomTabScreenProps<TabParamList, 'Coupons'>;
 
 export function CouponsScreen({ route, navigation }: CouponsScreenProps): ReactElement {
   const { coupons, now, isLoading, refetch } = useCoupons();
-  const isOffline = useIsOffline();
   const couponId = route.params?.couponId;
 
   // A tab keeps its params, so the highlight would otherwise return with every visit.
@@ -31,7 +29,7 @@ export function CouponsScreen({ route, navigation }: CouponsScreenProps): ReactE
 
   function renderContent(): ReactElement {
     if (isLoading) return <CouponListSkeleton />;
-    if (!coupons) return <ErrorState isOffline={isOffline} onRetry={() => void refetch()} />;
+    if (!coupons) return <ErrorState onRetry={() => void refetch()} />;
     if (coupons.length === 0) {
       return (
         <StateView

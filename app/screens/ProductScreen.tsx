@@ -11,7 +11,6 @@ import { ProductDetailSkeleton } from '@/components/product/ProductDetailSkeleto
 import { ShareButton } from '@/components/share/ShareButton';
 import { SCREEN_TITLES } from '@/constants/strings/common';
 import { PRODUCT_STRINGS } from '@/constants/strings/product';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useProduct } from '@/hooks/useProduct';
 import { type RootStackParamList } from '@/lib/navigation';
 
@@ -19,7 +18,6 @@ type ProductScreenProps = NativeStackScreenProps<RootStackParamList, 'Product'>;
 
 export function ProductScreen({ route, navigation }: ProductScreenProps): ReactElement {
   const { data: product, isUnavailable, isLoading, refetch } = useProduct(route.params.productId);
-  const isOffline = useIsOffline();
 
   function renderContent(): ReactElement {
     if (product && !isUnavailable) return <ProductDetail product={product} />;
@@ -38,7 +36,7 @@ export function ProductScreen({ route, navigation }: ProductScreenProps): ReactE
             }}
           />
         ) : (
-          <ErrorState isOffline={isOffline} onRetry={() => void refetch()} />
+          <ErrorState onRetry={() => void refetch()} />
         )}
       </ScrollView>
     );

@@ -9,7 +9,7 @@ import { SearchOffline } from '@/components/search/SearchOffline';
 import { SearchResults } from '@/components/search/SearchResults';
 import { SearchStart } from '@/components/search/SearchStart';
 import { SCREEN_TITLES } from '@/constants/strings/common';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOutage } from '@/hooks/useOutage';
 import { useSearchInput } from '@/hooks/useSearchInput';
 import { type SearchFilters } from '@/hooks/useSearchResults';
 
@@ -18,7 +18,7 @@ const DEFAULT_FILTERS: SearchFilters = { category: null, sort: 'relevance', isGe
 export function SearchScreen(): ReactElement {
   const { text, query, changeText, submitText } = useSearchInput();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const isOffline = useIsOffline();
+  const outage = useOutage();
   const inputRef = useRef<TextInput>(null);
 
   function clearText(): void {
@@ -27,8 +27,9 @@ export function SearchScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (query === null)
-      return isOffline ? <SearchOffline /> : <SearchStart onSelect={submitText} />;
+    if (query === null) {
+      return outage ? <SearchOffline outage={outage} /> : <SearchStart onSelect={submitText} />;
+    }
     return (
       <SearchResults
         query={query}
@@ -46,7 +47,7 @@ export function SearchScreen(): ReactElement {
         <SearchField
           ref={inputRef}
           text={text}
-          isDisabled={isOffline}
+          isDisabled={outage !== null}
           onChangeText={changeText}
           onSubmit={() => submitText(text)}
           onClear={clearText}

@@ -119,12 +119,13 @@ describe('reset', () => {
     expect(await AsyncStorage.getItem('deviceId')).toBe(deviceId);
   });
 
-  test('says that it needs a connection while offline', async () => {
+  test('is disabled while offline, with the reason', async () => {
     const { server } = await openSettings();
     disconnectNetwork(server);
 
     await pressButton(RESET_ROW);
 
     expect(screen.getByText('إعادة الضبط تحتاج إلى اتصال بالإنترنت.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'إعادة الضبط' })).toBeDisabled();
   });
 });

@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SPACING } from '@/constants/layout';
 import { CHART_STRINGS } from '@/constants/strings/chart';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOutage } from '@/hooks/useOutage';
 import { usePriceChart } from '@/hooks/usePriceChart';
 import { type ChartRange, type Product } from '@/lib/api/types';
 import { formatDayCount } from '@/lib/chart/chartText';
@@ -27,7 +27,7 @@ const RANGE_OPTIONS = [
 export function PriceHistoryCard({ product }: { product: Product }): ReactElement {
   const [range, setRange] = useState<ChartRange>('30d');
   const { data, isLoading, isError, isPlaceholderData, refetch } = usePriceChart(product.id, range);
-  const isOffline = useIsOffline();
+  const outage = useOutage();
 
   function renderContent(): ReactElement {
     if (data) {
@@ -36,7 +36,7 @@ export function PriceHistoryCard({ product }: { product: Product }): ReactElemen
           <PriceHistory
             product={product}
             chart={data}
-            isSavedCopy={isOffline || isError}
+            isSavedCopy={outage !== null || isError}
             onShowAll={() => setRange('all')}
           />
         </View>
@@ -46,9 +46,9 @@ export function PriceHistoryCard({ product }: { product: Product }): ReactElemen
     return (
       <View style={styles.failure}>
         <ChartMessage
-          icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+          icon={outage ? 'cloud-offline-outline' : 'alert-circle-outline'}
           title={CHART_STRINGS.errorTitle}
-          message={isOffline ? CHART_STRINGS.offlineMessage : COMMON_STRINGS.errorMessage}
+          message={outage?.chartMessage ?? COMMON_STRINGS.errorMessage}
           action={{ label: COMMON_STRINGS.retry, onPress: () => void refetch() }}
         />
       </View>

@@ -14,6 +14,8 @@ interface BannerProps {
   message: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** Edge to edge, for the top of a screen's content. */
+  isFullWidth?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +24,7 @@ export function Banner({
   message,
   tone = 'warning',
   action,
+  isFullWidth = false,
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
@@ -30,7 +33,12 @@ export function Banner({
   return (
     <View
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.banner,
+        { backgroundColor: colors[background] },
+        isFullWidth && styles.fullWidth,
+        style,
+      ]}
     >
       <Icon name={icon} size={18} color={foreground} />
       <BaseText size="small" weight="semibold" color={foreground} style={styles.message}>
@@ -55,6 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },
+  fullWidth: { paddingHorizontal: SPACING.lg, borderRadius: 0 },
   message: { flex: 1, paddingVertical: SPACING.sm },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },

@@ -19,11 +19,14 @@ interface DialogProps extends PropsWithChildren {
   confirmLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
-  isDestructive?: boolean;
-  isLoading?: boolean;
+  isConfirmDisabled: boolean;
+  isLoading: boolean;
 }
 
-/** A confirmation. `children` appear under the message, since a toast would be behind the modal. */
+/**
+ * Confirms a destructive action. `children` appear under the message, since a toast would be behind
+ * the modal.
+ */
 export function Dialog({
   isVisible,
   icon,
@@ -32,8 +35,8 @@ export function Dialog({
   confirmLabel,
   onConfirm,
   onCancel,
-  isDestructive = false,
-  isLoading = false,
+  isConfirmDisabled,
+  isLoading,
   children,
 }: DialogProps): ReactElement {
   return (
@@ -41,7 +44,7 @@ export function Dialog({
       <Card role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <View style={styles.description}>
-            <IconTile icon={icon} tone={isDestructive ? 'negative' : 'accent'} size={56} />
+            <IconTile icon={icon} tone="negative" size={56} />
             <BaseText role="heading" size="subtitle" weight="bold" isCentered>
               {title}
             </BaseText>
@@ -52,7 +55,8 @@ export function Dialog({
           {children}
           <Button
             label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
+            variant="destructive"
+            isDisabled={isConfirmDisabled}
             isLoading={isLoading}
             onPress={onConfirm}
           />

@@ -1,21 +1,18 @@
 import { type ReactElement } from 'react';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useOutage } from '@/hooks/useOutage';
 
 import { StateView } from './StateView';
 
-interface ErrorStateProps {
-  isOffline: boolean;
-  onRetry: () => void;
-}
-
 /** For content that failed to load and has no saved copy. */
-export function ErrorState({ isOffline, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
+  const outage = useOutage();
   return (
     <StateView
-      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={isOffline ? COMMON_STRINGS.offlineTitle : COMMON_STRINGS.errorTitle}
-      message={isOffline ? COMMON_STRINGS.offlineMessage : COMMON_STRINGS.errorMessage}
+      icon={outage ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={outage?.title ?? COMMON_STRINGS.errorTitle}
+      message={outage?.message ?? COMMON_STRINGS.errorMessage}
       action={{ label: COMMON_STRINGS.retry, onPress: onRetry }}
     />
   );

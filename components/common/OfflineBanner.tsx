@@ -1,26 +1,11 @@
 import { type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/layout';
-import { COMMON_STRINGS } from '@/constants/strings/common';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOutage } from '@/hooks/useOutage';
 
 import { Banner } from './Banner';
 
-/** A full-width strip for the place under a screen's header. Renders nothing while online. */
+/** For the top of a screen that shows saved data. Renders nothing while online. */
 export function OfflineBanner(): ReactElement | null {
-  const isOffline = useIsOffline();
-  if (!isOffline) return null;
-
-  return (
-    <Banner
-      icon="cloud-offline-outline"
-      message={COMMON_STRINGS.offlineBanner}
-      style={styles.strip}
-    />
-  );
+  const outage = useOutage();
+  return outage && <Banner icon="cloud-offline-outline" message={outage.banner} isFullWidth />;
 }
-
-const styles = StyleSheet.create({
-  strip: { paddingHorizontal: SPACING.lg, borderRadius: 0 },
-});

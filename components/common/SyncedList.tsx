@@ -5,7 +5,6 @@ import { type ReactElement, useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { ErrorState } from './ErrorState';
 import { OfflineBanner } from './OfflineBanner';
@@ -31,7 +30,6 @@ export function SyncedList<Item>({
   emptyState,
   ...listProps
 }: SyncedListProps<Item>): ReactElement {
-  const isOffline = useIsOffline();
   const listRef = useRef<FlashListRef<Item>>(null);
   const { refetch } = sync;
 
@@ -43,7 +41,7 @@ export function SyncedList<Item>({
   function renderPlaceholder(): ReactElement {
     if (sync.isPending) return skeleton;
     if (!sync.isLoadingError) return emptyState;
-    return <ErrorState isOffline={isOffline} onRetry={() => void refetch()} />;
+    return <ErrorState onRetry={() => void refetch()} />;
   }
 
   if (items.length === 0) {

@@ -1,8 +1,6 @@
 import { type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
-import { SPACING } from '@/constants/layout';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { COUPON_STRINGS } from '@/constants/strings/coupons';
 import { useMissingCoupon } from '@/hooks/useMissingCoupon';
@@ -24,25 +22,15 @@ export function MissingCouponBanner({
     case null:
       return null;
     case 'expired':
-      return (
-        <Banner
-          icon="time-outline"
-          message={COUPON_STRINGS.requestedExpired}
-          style={styles.banner}
-        />
-      );
+      return <Banner icon="time-outline" message={COUPON_STRINGS.requestedExpired} isFullWidth />;
     case 'fetch_failed':
       return (
         <Banner
           icon="alert-circle-outline"
           message={COUPON_STRINGS.requestedFailed}
           action={{ label: COMMON_STRINGS.retry, onPress: retry }}
-          style={styles.banner}
+          isFullWidth
         />
       );
   }
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACING.lg, borderRadius: 0 },
-});

@@ -8,26 +8,26 @@ import { WatchButton } from '@/components/watchlist/WatchButton';
 import { SPACING } from '@/constants/layout';
 import { PRODUCT_STRINGS } from '@/constants/strings/product';
 import { useBuyProduct } from '@/hooks/useBuyProduct';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOutage } from '@/hooks/useOutage';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { type Product } from '@/lib/api/types';
 
 export function BuyBar({ product }: { product: Product }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isOffline = useIsOffline();
+  const outage = useOutage();
   const buyProduct = useBuyProduct(product);
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
-      <BaseText size="caption" color={isOffline ? 'warning' : 'textSecondary'} isCentered>
-        {isOffline ? PRODUCT_STRINGS.buyOffline : PRODUCT_STRINGS.affiliateNote}
+      <BaseText size="caption" color={outage ? 'warning' : 'textSecondary'} isCentered>
+        {outage?.buy ?? PRODUCT_STRINGS.affiliateNote}
       </BaseText>
       <View style={styles.actions}>
         <Button
           label={PRODUCT_STRINGS.buy(product.store.name)}
           icon="open-outline"
-          isDisabled={isOffline}
+          isDisabled={outage !== null}
           onPress={buyProduct}
           style={styles.buyButton}
         />

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '@/components/common/ErrorState';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { SPACING } from '@/constants/layout';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNextPageRequest } from '@/hooks/useNextPageRequest';
 import { type ProductPagesResult } from '@/hooks/useProductPages';
 import { type Product } from '@/lib/api/types';
@@ -36,7 +35,6 @@ export function ProductList({
   emptyState,
   onRefresh = query.refetch,
 }: ProductListProps): ReactElement {
-  const isOffline = useIsOffline();
   const listRef = useRef<FlashListRef<Product>>(null);
   const products = query.data ?? [];
   const requestNextPage = useNextPageRequest(query);
@@ -50,11 +48,7 @@ export function ProductList({
     if (query.isLoading) return <ProductListSkeleton cardCount={SKELETON_CARD_COUNT} />;
     return (
       <View style={styles.state}>
-        {query.data ? (
-          emptyState
-        ) : (
-          <ErrorState isOffline={isOffline} onRetry={() => void onRefresh()} />
-        )}
+        {query.data ? emptyState : <ErrorState onRetry={() => void onRefresh()} />}
       </View>
     );
   }

@@ -7,13 +7,13 @@ import { Icon } from '@/components/common/Icon';
 import { SPACING } from '@/constants/layout';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { LIST_STRINGS } from '@/constants/strings/deals';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOutage } from '@/hooks/useOutage';
 import { type ProductPagesResult } from '@/hooks/useProductPages';
 
 import { ProductListSkeleton } from './ProductListSkeleton';
 
 export function ProductListFooter({ query }: { query: ProductPagesResult }): ReactElement {
-  const isOffline = useIsOffline();
+  const outage = useOutage();
 
   if (!query.hasNextPage) {
     return (
@@ -26,17 +26,17 @@ export function ProductListFooter({ query }: { query: ProductPagesResult }): Rea
     );
   }
 
-  if (!query.isFetchingNextPage && (query.isFetchNextPageError || isOffline)) {
+  if (!query.isFetchingNextPage && (query.isFetchNextPageError || outage)) {
     return (
       <View style={styles.footer}>
         <BaseText color="textSecondary" isCentered>
-          {isOffline ? LIST_STRINGS.pageOffline : LIST_STRINGS.pageFailed}
+          {outage?.nextPage ?? LIST_STRINGS.pageFailed}
         </BaseText>
         <Button
           label={COMMON_STRINGS.retry}
           icon="refresh"
           variant="inverse"
-          onPress={() => void query.fetchNextPage()}
+          onPress={() => void query.fetchNextPage({ cancelRefetch: false })}
         />
       </View>
     );

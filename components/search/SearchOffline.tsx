@@ -3,18 +3,18 @@ import { type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { StateView } from '@/components/common/StateView';
+import { type OutageStrings } from '@/constants/strings/outage';
 import { PRODUCT_STRINGS } from '@/constants/strings/product';
-import { SEARCH_STRINGS } from '@/constants/strings/search';
 
-export function SearchOffline(): ReactElement {
+export function SearchOffline({ outage }: { outage: OutageStrings }): ReactElement {
   const navigation = useNavigation();
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <StateView
         icon="cloud-offline-outline"
-        title={SEARCH_STRINGS.offlineTitle}
-        message={SEARCH_STRINGS.offlineMessage}
+        title={outage.searchTitle}
+        message={outage.searchMessage}
         action={{
           label: PRODUCT_STRINGS.browseDeals,
           onPress: () => navigation.navigate('Tabs', { screen: 'Deals' }),

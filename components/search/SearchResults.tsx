@@ -1,14 +1,12 @@
 import { type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { StateView } from '@/components/common/StateView';
 import { FilterBar } from '@/components/product/FilterBar';
 import { ProductList } from '@/components/product/ProductList';
-import { SPACING } from '@/constants/layout';
 import { DEALS_STRINGS } from '@/constants/strings/deals';
 import { SEARCH_STRINGS } from '@/constants/strings/search';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOutage } from '@/hooks/useOutage';
 import { type SearchFilters, useSearchResults } from '@/hooks/useSearchResults';
 import { type SearchSort } from '@/lib/api/types';
 import { DEAL_SORTS } from '@/lib/product/sorts';
@@ -34,13 +32,13 @@ export function SearchResults({
   onClearQuery,
 }: SearchResultsProps): ReactElement {
   const results = useSearchResults(query, filters);
-  const isOffline = useIsOffline();
+  const outage = useOutage();
   const { category, sort, isGenuineOnly } = filters;
   const isEmpty = results.data?.length === 0;
   const isFiltered = category !== null || isGenuineOnly;
 
   // Results that have loaded stay readable without a connection.
-  if (isOffline && !results.data?.length) return <SearchOffline />;
+  if (outage && !results.data?.length) return <SearchOffline outage={outage} />;
 
   function clearFilters(): void {
     onFiltersChange({ sort, category: null, isGenuineOnly: false });
@@ -76,13 +74,7 @@ export function SearchResults({
 
   return (
     <>
-      {isOffline && (
-        <Banner
-          icon="cloud-offline-outline"
-          message={SEARCH_STRINGS.offlineTitle}
-          style={styles.offlineStrip}
-        />
-      )}
+      {outage && <Banner icon="cloud-offline-outline" message={outage.searchTitle} isFullWidth />}
       <ProductList
         query={results}
         filterKey={[query, category, sort, isGenuineOnly].join()}
@@ -92,7 +84,3 @@ export function SearchResults({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  offlineStrip: { paddingHorizontal: SPACING.lg, borderRadius: 0 },
-});

@@ -5,13 +5,13 @@ import { Banner } from '@/components/common/Banner';
 import { Dialog } from '@/components/common/Dialog';
 import { ListRow } from '@/components/common/ListRow';
 import { RESET_STRINGS } from '@/constants/strings/settings';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOutage } from '@/hooks/useOutage';
 import { useResetDevice } from '@/hooks/useResetDevice';
 import { showToast } from '@/services/toast';
 
 export function ResetDeviceRow(): ReactElement {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const isOffline = useIsOffline();
+  const outage = useOutage();
   const { mutate: resetDevice, reset: clearFailure, isPending, isError } = useResetDevice();
 
   function openDialog(): void {
@@ -49,7 +49,7 @@ export function ResetDeviceRow(): ReactElement {
         title={RESET_STRINGS.dialogTitle}
         message={RESET_STRINGS.dialogMessage}
         confirmLabel={isPending ? RESET_STRINGS.inProgress : RESET_STRINGS.confirm}
-        isDestructive
+        isConfirmDisabled={outage !== null}
         isLoading={isPending}
         onConfirm={confirmReset}
         onCancel={cancelDialog}
@@ -57,9 +57,7 @@ export function ResetDeviceRow(): ReactElement {
         {isError && (
           <Banner icon="alert-circle-outline" tone="negative" message={RESET_STRINGS.failed} />
         )}
-        {!isError && isOffline && (
-          <Banner icon="cloud-offline-outline" message={RESET_STRINGS.offline} />
-        )}
+        {!isError && outage && <Banner icon="cloud-offline-outline" message={outage.reset} />}
       </Dialog>
     </>
   );

@@ -9,7 +9,7 @@ import { SwipeableCard } from '@/components/common/SwipeableCard';
 import { ProductPrice } from '@/components/product/ProductPrice';
 import { SPACING } from '@/constants/layout';
 import { RADAR_STRINGS } from '@/constants/strings/watchlist';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOutage } from '@/hooks/useOutage';
 import { useIsWatchQueued } from '@/hooks/useWatch';
 import { useWatchActions } from '@/hooks/useWatchActions';
 import type { Watch } from '@/lib/api/types';
@@ -32,11 +32,11 @@ export const WatchRow = memo(function WatchRow({ watch }: { watch: Watch }): Rea
   const { product, productId, isAvailable } = watch;
   const navigation = useNavigation();
   const { removeWithUndo } = useWatchActions();
-  const isOffline = useIsOffline();
+  const outage = useOutage();
   const isQueued = useIsWatchQueued(productId);
 
   const change = getPriceChange(watch);
-  const labels = getWatchLabels(watch, isOffline && isQueued);
+  const labels = getWatchLabels(watch, isQueued ? outage?.queuedWatch : undefined);
   const priceAtWatch = RADAR_STRINGS.priceAtWatch(
     formatPrice(watch.priceAtWatch, product.currency),
   );

@@ -8,7 +8,8 @@ import { formatPrice } from '@/lib/format/prices';
 
 type LabelProps = ComponentProps<typeof Label>;
 
-export function getWatchLabels(watch: Watch, isAwaitingConnection: boolean): LabelProps[] {
+/** `queuedText` is given while a change to `watch` waits for the offline state to end. */
+export function getWatchLabels(watch: Watch, queuedText: string | undefined): LabelProps[] {
   const { product, targetPrice, isAvailable } = watch;
   if (!isAvailable) return [{ text: RADAR_STRINGS.unavailable, tone: 'neutral', icon: 'ban' }];
 
@@ -22,8 +23,6 @@ export function getWatchLabels(watch: Watch, isAwaitingConnection: boolean): Lab
         : { text: RADAR_STRINGS.target(price), tone: 'accent', icon: 'locate' },
     );
   }
-  if (isAwaitingConnection) {
-    labels.push({ text: RADAR_STRINGS.queued, tone: 'warning', icon: 'time-outline' });
-  }
+  if (queuedText) labels.push({ text: queuedText, tone: 'warning', icon: 'time-outline' });
   return labels;
 }

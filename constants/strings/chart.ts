@@ -26,7 +26,6 @@ export const CHART_STRINGS = {
   lastRecorded: (readout: string): string => `آخر سعر مسجّل: ${readout}`,
   showAll: 'عرض التاريخ كله',
   errorTitle: 'تعذّر تحميل تاريخ السعر',
-  offlineMessage: 'لا توجد نسخة محفوظة لهذه المدة. تحقّق من اتصالك، ثم أعد المحاولة.',
 } as const;
 
 /** Sentences for screen readers. */

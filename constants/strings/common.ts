@@ -6,9 +6,6 @@ export const COMMON_STRINGS = {
   retry: 'إعادة المحاولة',
   undo: 'تراجع',
   loading: 'جارٍ التحميل',
-  offlineBanner: 'لا يوجد اتصال، نعرض البيانات المحفوظة',
-  offlineTitle: 'لا يوجد اتصال',
-  offlineMessage: 'تعذّر الوصول إلى لقطة. تحقّق من اتصالك بالإنترنت، ثم أعد المحاولة.',
   errorTitle: 'تعذّر التحميل',
   errorMessage: 'حدث خلل من جهتنا. أعد المحاولة بعد قليل.',
 } as const;

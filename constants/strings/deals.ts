@@ -39,6 +39,5 @@ export const SORT_LABELS = {
 
 export const LIST_STRINGS = {
   pageFailed: 'تعذّر تحميل المزيد',
-  pageOffline: 'اتصل بالإنترنت لترى المزيد',
   end: 'وصلت إلى نهاية القائمة',
 } as const;

@@ -14,7 +14,6 @@ export const PRODUCT_STRINGS = {
   imagePosition: (position: string, count: string): string => `صورة ${position} من ${count}`,
   buy: (storeName: string): string => `اشترِ من ${storeName}`,
   affiliateNote: 'قد يكون هذا رابطًا بعمولة، ولا يغيّر السعر عليك.',
-  buyOffline: 'الشراء يحتاج إلى اتصال بالإنترنت.',
   buyFailed: 'تعذّر فتح صفحة المتجر',
   unavailableTitle: 'هذا العرض لم يعد متاحًا',
   unavailableMessage: 'لم يعد المتجر يعرض هذا المنتج. قد تجد بديلًا له في عروض اليوم.',

@@ -12,8 +12,6 @@ export const SEARCH_STRINGS = {
   noResultsMessage: 'جرّب كلمات أقل، أو اسمًا آخر للمنتج.',
   noFilteredResultsMessage: 'جرّب كلمات أقل، أو امسح الفلاتر لتبحث في كل الأقسام.',
   newSearch: 'بحث جديد',
-  offlineTitle: 'البحث يحتاج إلى اتصال بالإنترنت',
-  offlineMessage: 'يعود البحث تلقائيًا عند عودة الاتصال، ويمكنك الآن تصفّح العروض المحفوظة.',
 } as const;
 
 export const EXAMPLE_QUERIES = {

@@ -7,7 +7,6 @@ export const WATCH_STRINGS = {
   watchHintWithTarget: 'ننبّهك عند بلوغ السعر المستهدف',
   notifyRise: 'نبّهني عند الارتفاع أيضًا',
   watched: 'أُضيف إلى رادارك',
-  watchedOffline: 'أُضيف إلى رادارك، ونتابعه حين يعود الاتصال',
   removed: 'أُزيل من رادارك',
   full: 'رادارك ممتلئ. أزل منتجًا لتتابع غيره.',
   productGone: 'لم يعد هذا المنتج متاحًا للمتابعة',
@@ -32,7 +31,6 @@ export const RADAR_STRINGS = {
   notifyRise: 'تنبيه عند الارتفاع',
   unavailable: 'لم يعد متاحًا',
   unavailableHint: 'نواصل متابعته إن عاد إلى المتجر',
-  queued: 'بانتظار الاتصال',
   remove: 'إزالة',
 } as const;
 

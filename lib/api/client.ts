@@ -1,6 +1,6 @@
 import { type AxiosError, type AxiosRequestConfig, create, isAxiosError, isCancel } from 'axios';
 
-import { RefusalError, UnreachableError } from './errors';
+import { RefusalError, ServerError, UnreachableError } from './errors';
 import type { Problem } from './types';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -46,6 +46,6 @@ function toApiError({ response, code: axiosCode }: AxiosError<Partial<Problem>>)
 
   const code = response.data?.code;
   const message = `The API answered status ${response.status} with code ${code}`;
-  const isRefusal = code !== undefined && code !== 'rate_limited' && response.status < 500;
-  return isRefusal ? new RefusalError(message, code) : new UnreachableError(message, code);
+  if (response.status === 429 || response.status >= 500) return new ServerError(message, code);
+  return code === undefined ? new UnreachableError(message) : new RefusalError(message, code);
 }

@@ -12,7 +12,12 @@ abstract class ApiError extends Error {
 
 /** No network, a timeout, a 429, a 5xx, or a reply from something else, such as a Wi-Fi portal. */
 export class UnreachableError extends ApiError {
-  override readonly name = 'UnreachableError';
+  override readonly name: string = 'UnreachableError';
+}
+
+/** A 429 or a 5xx: the phone's connection works. */
+export class ServerError extends UnreachableError {
+  override readonly name = 'ServerError';
 }
 
 /** A 4xx problem from the API: repeating the request gives the same answer. */

@@ -16,6 +16,12 @@ it('has no default database', () => {
   expect(() => readSettings({})).toThrow('DATABASE_URL');
 });
 
+it('explains a database URL with an unescaped password', () => {
+  expect(() =>
+    readSettings({ DATABASE_URL: 'postgres://laqta:pa#ss@database.example/laqta' }),
+  ).toThrow('percent-encode');
+});
+
 it('reads an empty variable as unset', () => {
   expect(readSettings({ DATABASE_URL, PORT: '' }).PORT).toBe(3000);
 });

@@ -13,9 +13,19 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+function isParsableDatabaseUrl(url: string): boolean {
+  // node-postgres also accepts credentials without a host, for a Unix socket.
+  return URL.canParse(url.replace('@/', '@localhost/'));
+}
+
 const settingsSchema = z
   .object({
-    DATABASE_URL: z.string({ error: 'expected a postgres:// URL' }).regex(/^postgres(ql)?:\/\//),
+    DATABASE_URL: z
+      .string({ error: 'expected a postgres:// URL' })
+      .regex(/^postgres(ql)?:\/\//, { abort: true })
+      .refine(isParsableDatabaseUrl, {
+        error: 'is not a valid URL; percent-encode characters such as # and / in the password',
+      }),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     HOST: z.string().optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -3,7 +3,7 @@ import { addDays } from '../src/lib/marketDate.js';
 // An independent statement of the price rules on a plain list of daily points, with no intervals.
 // Prices are whole numbers, for which this floating-point arithmetic is exact.
 
-export interface NaivePoint {
+interface NaivePoint {
   date: string;
   price: number;
 }

@@ -1,4 +1,4 @@
-import { unwrapQueryError } from '../lib/logger.js';
+import { DrizzleQueryError } from 'drizzle-orm';
 
 // Socket errors, and SQLSTATE classes 08 (connection), 53 (resources) and 57P (shutdown, start-up).
 const CONNECTION_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|53|57P)/;
@@ -9,6 +9,11 @@ const CONNECTION_ERROR_MESSAGE =
 const LOCK_NOT_AVAILABLE = '55P03';
 const QUERY_CANCELED = '57014';
 const UNDEFINED_TABLE = '42P01';
+
+/** Returns the driver's error for a failed query, whose wrapper quotes every bound parameter. */
+export function unwrapQueryError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
 
 function getErrorCode(queryError: unknown): string {
   const error = unwrapQueryError(queryError);

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 
 import { startApiServer, stopApiServer } from './apiServer.js';
 
@@ -16,4 +16,14 @@ it('answers a request in progress before it stops', async () => {
   await stopped;
 
   expect(await (await pendingResponse).text()).toBe('answered');
+});
+
+it("answers a URL over Node's header limit with a 400 problem", async () => {
+  const server = await startApiServer(() => {}, { PORT: 0, HOST: '127.0.0.1' });
+  onTestFinished(() => stopApiServer(server));
+  const { port } = server.address() as AddressInfo;
+
+  const response = await fetch(`http://127.0.0.1:${port}/search?q=${'س'.repeat(3000)}`);
+
+  expect(await response.json()).toMatchObject({ status: 400, code: 'invalid_request' });
 });

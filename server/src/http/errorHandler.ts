@@ -1,10 +1,8 @@
-import { STATUS_CODES } from 'node:http';
-
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 
 import { isConnectionError, isStatementTimeoutError } from '../db/errors.js';
-import { PROBLEM_STATUSES, ProblemError } from './problem.js';
+import { PROBLEM_MEDIA_TYPE, ProblemError, toProblemBody } from './problem.js';
 
 /** Express and its body parser mark an error in the request with a 4xx `status`. */
 function isClientError(error: unknown): error is Error & { status: number } {
@@ -28,13 +26,12 @@ function toProblem(error: unknown): ProblemError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
-    const { code, message } = toProblem(error);
-    const status = PROBLEM_STATUSES[code];
-    if (status >= 500) logger.error({ error }, 'Request failed');
+    const body = toProblemBody(toProblem(error));
+    if (body.status >= 500) logger.error({ error }, 'Request failed');
     response
-      .status(status)
+      .status(body.status)
       .set('Cache-Control', 'no-store')
-      .type('application/problem+json')
-      .json({ title: STATUS_CODES[status], status, code, detail: message });
+      .type(PROBLEM_MEDIA_TYPE)
+      .json(body);
   };
 }

@@ -10,7 +10,7 @@ import { inboxOperations } from '../modules/inbox/inboxContract.js';
 import { searchOperations } from '../modules/search/searchContract.js';
 import { watchOperations } from '../modules/watches/watchContract.js';
 import type { Operation } from './operation.js';
-import { PROBLEM_STATUSES, problemSchema } from './problem.js';
+import { PROBLEM_MEDIA_TYPE, PROBLEM_STATUSES, problemSchema } from './problem.js';
 import { deviceIdSchema } from './route.js';
 
 export const OPERATIONS: Operation[] = Object.values({
@@ -24,7 +24,7 @@ export const OPERATIONS: Operation[] = Object.values({
   ...healthOperations,
 });
 
-const PROBLEM_CONTENT = { 'application/problem+json': { schema: problemSchema } };
+const PROBLEM_CONTENT = { [PROBLEM_MEDIA_TYPE]: { schema: problemSchema } };
 
 function describeResponses({ response, problems = [] }: Operation): RouteConfig['responses'] {
   const responses: RouteConfig['responses'] = response

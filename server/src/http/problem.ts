@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+
 import { z } from 'zod';
 
 export const PROBLEM_STATUSES = {
@@ -12,6 +14,8 @@ export const PROBLEM_STATUSES = {
   internal_error: 500,
   database_unavailable: 503,
 } as const;
+
+export const PROBLEM_MEDIA_TYPE = 'application/problem+json';
 
 export type ProblemCode = keyof typeof PROBLEM_STATUSES;
 
@@ -34,4 +38,9 @@ export class ProblemError extends Error {
   ) {
     super(detail);
   }
+}
+
+export function toProblemBody({ code, message }: ProblemError): z.infer<typeof problemSchema> {
+  const status = PROBLEM_STATUSES[code];
+  return { title: STATUS_CODES[status] ?? code, status, code, detail: message };
 }

@@ -15,7 +15,7 @@ export const deviceIdSchema = z.uuidv4().toLowerCase();
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
-export interface RouteInput<Definition extends Operation> {
+interface RouteInput<Definition extends Operation> {
   params: Parsed<Definition['params']>;
   query: Parsed<Definition['query']>;
   body: Parsed<Definition['body']>;

@@ -1,10 +1,6 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
-/** Returns the driver's error for a failed query, whose wrapper quotes every bound parameter. */
-export function unwrapQueryError(error: unknown): unknown {
-  return error instanceof DrizzleQueryError ? error.cause : error;
-}
+import { unwrapQueryError } from '../db/errors.js';
 
 // An allowlist: other properties, such as PostgreSQL's `detail`, can quote a device id.
 function serializeError(loggedError: unknown): object {

@@ -1,6 +1,5 @@
-import { isConnectionError, isMissingTableError } from '../db/errors.js';
+import { isConnectionError, isMissingTableError, unwrapQueryError } from '../db/errors.js';
 import { OperatorError } from './errors.js';
-import { unwrapQueryError } from './logger.js';
 import { escapeControlCharacters } from './terminalText.js';
 
 export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
@@ -15,8 +14,9 @@ export function describeFailure(failure: unknown): string {
   if (!(error instanceof Error)) return String(error);
   if (error instanceof OperatorError) return escapeControlCharacters(error.message);
   if (isMissingTableError(error)) return 'The database is not migrated; run "npm run migrate"';
-  if (isConnectionError(error))
+  if (isConnectionError(error)) {
     return `PostgreSQL at DATABASE_URL is unreachable: ${error.message}`;
+  }
   // A system call or PostgreSQL refused: the message is complete, and the stack adds nothing.
   return 'syscall' in error || 'severity' in error ? error.message : (error.stack ?? error.message);
 }

@@ -4,7 +4,7 @@ import type { TaskList } from 'graphile-worker';
 import type { Context } from '../../context.js';
 import { tryAcquireAdvisoryLock } from '../../db/advisoryLock.js';
 import type { Transaction } from '../../db/client.js';
-import { unwrapQueryError } from '../../lib/logger.js';
+import { unwrapQueryError } from '../../db/errors.js';
 import { clearPushTokens } from '../devices/devices.js';
 import { toInboxItem } from '../inbox/notification.js';
 import { PUSH_TASK_NAME } from './pushJob.js';

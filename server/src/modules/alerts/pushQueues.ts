@@ -22,7 +22,7 @@ export interface PendingPush {
   notification: Notification;
 }
 
-export interface PushQueue {
+interface PushQueue {
   table: typeof alerts | typeof digestPushes;
   /** Lists the oldest first. */
   listPending(transaction: Transaction, limit: number): Promise<PendingPush[]>;

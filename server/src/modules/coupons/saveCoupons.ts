@@ -6,12 +6,13 @@ import type { Transaction } from '../../db/client.js';
 import { coupons } from '../../db/schema/coupons.js';
 import { stores } from '../../db/schema/stores.js';
 import { splitIntoBatches } from '../../lib/batches.js';
+import { quoteValue } from '../../lib/quoteValue.js';
 import type { CouponItem, ParsedRow, RowSource } from '../feeds/rowTypes.js';
 import { addRejection, createRejectionLog, type RejectionLog } from '../imports/rejectionLog.js';
 
 const BATCH_SIZE = 1000;
 
-export interface CouponImportResult extends RejectionLog {
+interface CouponImportResult extends RejectionLog {
   rowCount: number;
   importedCount: number;
 }
@@ -27,11 +28,11 @@ async function createRowValidator(transaction: Transaction): Promise<RowValidato
     const { rowNumber, item } = row;
     const storeCodes = codesByStoreId.get(item.storeId);
     if (!storeCodes) {
-      const reason = `store_id ${JSON.stringify(item.storeId)} is not a registered store`;
+      const reason = `store_id ${quoteValue(item.storeId)} is not a registered store`;
       return { rowNumber, id: item.code, code: 'unknown_store', reason };
     }
     if (storeCodes.has(item.code)) {
-      const reason = `code ${JSON.stringify(item.code)} repeats an earlier row of its store`;
+      const reason = `code ${quoteValue(item.code)} repeats an earlier row of its store`;
       return { rowNumber, id: item.code, code: 'repeated_code', reason };
     }
     storeCodes.add(item.code);

@@ -1,7 +1,7 @@
 import { getToday, type Context } from '../../context.js';
 import type { Transaction } from '../../db/client.js';
+import { unwrapQueryError } from '../../db/errors.js';
 import { imports, type Store } from '../../db/schema/stores.js';
-import { unwrapQueryError } from '../../lib/logger.js';
 import { toNoonInstant, type MarketDate } from '../../lib/marketDate.js';
 import { createPriceAlerts } from '../alerts/priceAlerts.js';
 import type { FeedItem, RowSource } from '../feeds/rowTypes.js';

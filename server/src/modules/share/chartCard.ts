@@ -24,8 +24,8 @@ export function renderChartCard({ points }: PriceChart, market: Market): Markup 
   const getX = (date: MarketDate): number =>
     Math.round((getDay(date) / getDay(lastPoint.date)) * WIDTH);
   const getY = (price: number): number => {
-    const depth = minimum === maximum ? 0.5 : (maximum - price) / (maximum - minimum);
-    return Math.round(LINE_TOP + depth * (LINE_BOTTOM - LINE_TOP));
+    const relativeY = minimum === maximum ? 0.5 : (maximum - price) / (maximum - minimum);
+    return Math.round(LINE_TOP + relativeY * (LINE_BOTTOM - LINE_TOP));
   };
 
   const start = `M0 ${getY(firstPoint.price)}`;

@@ -50,7 +50,7 @@ for (const [screenIndex, [screenName, states]] of Object.entries(STATES_BY_SCREE
         const subject = await showState(page);
         await expect(subject).toBeInViewport();
         // Waits until the subject has stopped moving.
-        await (await subject.elementHandle())!.waitForElementState('stable');
+        await (await subject.elementHandle()).waitForElementState('stable');
         await page.evaluate(loadImages);
 
         for (const colorScheme of ['light', 'dark'] as const) {

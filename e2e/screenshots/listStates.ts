@@ -109,6 +109,11 @@ export const DEALS_STATES: States = {
     await page.getByRole('switch').first().click();
     return getToast(page);
   },
+  async 'server-down'(page) {
+    await answerRequests(page, /./, { code: 'database_unavailable' }, 503);
+    await launchApp(page);
+    return getButton(page, 'إعادة المحاولة');
+  },
   'long-titles': (page) => launchWithDeals(page, withLongText),
   'missing-images': (page) => launchWithDeals(page, withoutImages),
   'out-of-stock': (page) => launchWithDeals(page, (product) => ({ ...product, inStock: false })),

@@ -156,6 +156,8 @@ export const CHART_STATES: States = {
     await openTargetSheet(page);
     await page.getByRole('dialog').getByRole('radio').first().click();
     await getButton(page, 'حفظ').click();
+    // The closing sheet scrolls back to the row that opened it.
+    await expect(page.getByRole('dialog')).toHaveCount(0);
     return scrollToCenter(getChart(page).filter({ hasText: 'هدفك' }));
   },
   flat: (page) => showHistory(page, repeatPrice(199, 45)),

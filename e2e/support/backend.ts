@@ -8,7 +8,7 @@ import { runQuery } from '../../server/dev/database';
 export const API_URL = process.env.E2E_API_URL!;
 
 export async function queryDatabase(text: string, values?: string[]) {
-  return (await runQuery(process.env.E2E_DATABASE_NAME!, text, values)).rows;
+  return (await runQuery(process.env.E2E_DATABASE_NAME, text, values)).rows;
 }
 
 export async function clearDatabase() {

@@ -59,6 +59,7 @@ export const browserTest = baseTest.extend<{ allowsNetworkErrors: boolean }>({
 /** Also starts from a database that holds one store and nothing else. */
 export const test = browserTest.extend<{ emptyStore: void }>({
   emptyStore: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
     async ({}, runTest) => {
       await clearDatabase();
       await addStore();

@@ -18,6 +18,9 @@ import { ServicesProvider } from './ServicesProvider';
 // The splash stays until the first frame can be drawn in the right font and theme.
 void SplashScreen.preventAutoHideAsync();
 
+// At the first launch, Android can read the root's direction before expo-localization forces RTL.
+const ROOT_STYLE = { flex: 1, direction: 'rtl' } as const;
+
 export function Root({ services }: { services: AppServices }): ReactElement | null {
   const areFontsReady = useAppFonts();
   const arePreferencesReady = usePreferencesStore((state) => state.isHydrated);
@@ -34,7 +37,7 @@ export function Root({ services }: { services: AppServices }): ReactElement | nu
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={ROOT_STYLE}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {/* Every screen has a navy header, in both themes. */}
         <StatusBar style="light" />

@@ -189,7 +189,6 @@ export const CHART_STATES: States = {
     await waitUntilStored(page, 'priceChart');
     await enableAirplaneMode(page);
     await launchProduct(page);
-    await scrollToCenter(getChart(page));
-    return getText(page, 'نسخة محفوظة بتاريخ');
+    return scrollToCenter(page.locator('[aria-busy=false]', { hasText: 'نسخة محفوظة بتاريخ' }));
   },
 };

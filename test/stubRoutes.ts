@@ -1,3 +1,4 @@
+import { CATEGORY_NAMES } from '@/constants/strings/deals';
 import dayjs from 'dayjs';
 
 import type { operations } from '@/lib/api/schema.generated';
@@ -59,17 +60,6 @@ type StubRoutes = {
     handle: (data: StubData, request: StubRequest) => ResponseOf<Id>,
   ];
 };
-
-const CATEGORY_NAMES = {
-  electronics: 'إلكترونيات',
-  mobile_phones: 'جوالات',
-  fashion: 'أزياء',
-  kitchen: 'المطبخ',
-  beauty: 'الجمال والعناية',
-  kids: 'الأطفال',
-  sports: 'الرياضة',
-  home: 'المنزل',
-} satisfies Record<Product['categoryId'], string>;
 
 const SORT_KEYS: Record<string, (product: Product) => number> = {
   discount: (product) => -product.discountPct,

@@ -109,7 +109,7 @@ describe('the lowest-price explanation', () => {
   test('says how far a price is above the lowest', async () => {
     await openProduct({ currentPrice: 450, lowestPrice: 400 });
 
-    expect(screen.getByText('أعلى من أقل سعر بـ ٥٠ ر.س')).toBeOnTheScreen();
+    expect(screen.getByText('يزيد على أقل سعر بـ ٥٠ ر.س')).toBeOnTheScreen();
   });
 });
 

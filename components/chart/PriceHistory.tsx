@@ -61,7 +61,7 @@ export function PriceHistory({
         />
       )}
       <PriceTiles chart={chart} currency={currency} />
-      {hasGaps && <GapLegend />}
+      {hasGaps && hasEnoughPointsInRange(chart) && <GapLegend />}
       {isSavedCopy && <SavedCopyNote date={chart.endDate} />}
     </View>
   );

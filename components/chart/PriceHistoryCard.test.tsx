@@ -94,6 +94,12 @@ describe('guides and tiles', () => {
     expect(screen.getByText('آخر ٣٠ يومًا')).toBeOnTheScreen();
   });
 
+  test('rounds the average of whole prices', async () => {
+    await renderChart(buildHistory([2, 600], [1, 500]));
+
+    expect(screen.getByText('٥٦٧')).toBeOnTheScreen();
+  });
+
   test('dates an extreme with its year only when that is not this year', async () => {
     await renderChart(buildHistory([1, 900], [15, 600], [1, 450], [3, 500]));
 

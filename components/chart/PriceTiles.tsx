@@ -20,9 +20,15 @@ interface PriceTilesProps {
   currency: string;
 }
 
+/** The average of whole prices needs no decimals. */
+function roundAveragePrice({ averagePrice, points }: ChartWithHistory): number | null {
+  const hasWholePrices = points.every(({ price }) => Number.isInteger(price));
+  return averagePrice !== null && hasWholePrices ? Math.round(averagePrice) : averagePrice;
+}
+
 export function PriceTiles({ chart, currency }: PriceTilesProps): ReactElement {
   const styles = useStyles();
-  const { lowestPoint, highestPoint, averagePrice, endDate } = chart;
+  const { lowestPoint, highestPoint, endDate } = chart;
   const isConstant = lowestPoint.price === highestPoint.price;
   const amountSize = highestPoint.price >= MIN_SMALL_TEXT_PRICE ? 'small' : 'body';
 
@@ -59,7 +65,7 @@ export function PriceTiles({ chart, currency }: PriceTilesProps): ReactElement {
   return (
     <View style={styles.row}>
       {renderTile(CHART_STRINGS.lowest, lowestPoint.price, lowestDate, 'positive')}
-      {renderTile(CHART_STRINGS.average, averagePrice, formatPeriod(chart), 'primary')}
+      {renderTile(CHART_STRINGS.average, roundAveragePrice(chart), formatPeriod(chart), 'primary')}
       {renderTile(CHART_STRINGS.highest, highestPoint.price, highestDate, 'negative')}
     </View>
   );

@@ -1,12 +1,10 @@
 import { type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { type IconName } from '@/components/common/Icon';
-import { RADIUS, SPACING } from '@/constants/layout';
-import { FILTER_STRINGS } from '@/constants/strings/deals';
-import { useCategories } from '@/hooks/useCategories';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { SPACING } from '@/constants/layout';
+import { CATEGORY_NAMES, FILTER_STRINGS } from '@/constants/strings/deals';
 import { type CategoryId } from '@/lib/api/types';
 
 const CATEGORY_ICONS: Record<CategoryId, IconName> = {
@@ -20,7 +18,7 @@ const CATEGORY_ICONS: Record<CategoryId, IconName> = {
   home: 'bed-outline',
 };
 
-const PLACEHOLDER_WIDTHS = [104, 84, 76, 88];
+const CATEGORY_IDS = Object.keys(CATEGORY_NAMES) as CategoryId[];
 
 interface CategoryChipsProps {
   /** Null selects all categories. */
@@ -30,9 +28,6 @@ interface CategoryChipsProps {
 
 /** For the children of a ScreenHeader. */
 export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactElement {
-  const styles = useStyles();
-  const { data: categoryList, isLoading } = useCategories();
-
   return (
     <ScrollView
       horizontal
@@ -51,16 +46,12 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactEle
         isSelected={value === null}
         onPress={() => onChange(null)}
       />
-      {isLoading &&
-        PLACEHOLDER_WIDTHS.map((width) => (
-          <View key={width} style={[styles.placeholder, { width }]} />
-        ))}
-      {categoryList?.items.map(({ id, nameAr }) => (
+      {CATEGORY_IDS.map((id) => (
         <Chip
           key={id}
           role="radio"
           variant="header"
-          label={nameAr}
+          label={CATEGORY_NAMES[id]}
           icon={CATEGORY_ICONS[id]}
           isSelected={value === id}
           onPress={() => onChange(id)}
@@ -70,9 +61,8 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactEle
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   // A hit slop does not reach past its parent, so the row is padded and the margin cancels that.
   scrollView: { flexGrow: 0, marginVertical: -SPACING.xs },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  placeholder: { borderRadius: RADIUS.pill, backgroundColor: colors.headerControl },
-}));
+});

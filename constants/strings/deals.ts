@@ -21,6 +21,18 @@ export const DEAL_COUNT_FORMS: PluralForms = {
   other: '# عرض',
 };
 
+/** In display order. Bundled, so that the chips are in the first frame and need no connection. */
+export const CATEGORY_NAMES = {
+  electronics: 'إلكترونيات',
+  mobile_phones: 'جوالات',
+  fashion: 'أزياء',
+  kitchen: 'المطبخ',
+  beauty: 'الجمال والعناية',
+  kids: 'الأطفال',
+  sports: 'الرياضة',
+  home: 'المنزل',
+} as const;
+
 export const FILTER_STRINGS = {
   categories: 'الأقسام',
   allCategories: 'الكل',

@@ -57,7 +57,7 @@ export const LOWEST_PRICE_STRINGS = {
   tooEarlyMessage: (requiredDays: string): string =>
     `تظهر شارة «أقل سعر» بعد أن نسجّل السعر ${requiredDays}.`,
   recordedDays: (dayCount: string): string => `في سجلّه حتى الآن ${dayCount}.`,
-  aboveTitle: (difference: string): string => `أعلى من أقل سعر بـ\u00A0${difference}`,
+  aboveTitle: (difference: string): string => `يزيد على أقل سعر بـ\u00A0${difference}`,
   aboveMessage: (lowestPrice: string): string => `أقل سعر سجّلناه له ${lowestPrice}.`,
   aboveDatedMessage: (lowestPrice: string, date: string): string =>
     `أقل سعر سجّلناه له ${lowestPrice}، في ${date}.`,

@@ -42,7 +42,7 @@ export const TARGET_PRICE_STRINGS = {
   fieldLabel: 'نبّهني عند هذا السعر أو أقل',
   lowestEver: 'أقل سعر مسجّل',
   lowestRecent: 'أقل سعر خلال شهر',
-  lowerBy: (percent: string): string => `أقل بـ ${percent}`,
+  lowerBy: (percent: string): string => `أقل بـ\u00A0${percent}`,
   invalid: 'اكتب سعرًا صحيحًا بالأرقام.',
   notBelowCurrent: (currentPrice: string): string => `اكتب سعرًا أقل من ${currentPrice}.`,
   save: 'حفظ',

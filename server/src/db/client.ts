@@ -41,16 +41,8 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
   };
 }
 
-export function connectDatabase(
-  databaseUrl: string,
-  logger: Logger,
-  timeouts?: DatabaseTimeouts,
-): Database {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    ...timeouts,
-  });
+export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool(config);
   // An `error` event without a listener ends the process. The pool emits it for idle clients, and
   // a client emits it for itself while a transaction has it checked out.
   const logConnectionError = (error: Error): void => {
@@ -58,5 +50,17 @@ export function connectDatabase(
   };
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  timeouts?: DatabaseTimeouts,
+): Database {
+  const pool = createPool(
+    { connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, ...timeouts },
+    logger,
+  );
   return Object.assign(drizzle(pool), { transaction: createTransactionRunner(pool) });
 }

@@ -1,6 +1,7 @@
 import { makeWorkerUtils, parseCronItems, run, type RunnerOptions } from 'graphile-worker';
 
 import type { Context } from '../../context.js';
+import { createPool } from '../../db/client.js';
 import type { Settings } from '../../settings.js';
 import { createPushTasks } from '../alerts/pushDelivery.js';
 import { PUSH_CRON_ITEM } from '../alerts/pushJob.js';
@@ -10,6 +11,7 @@ import { createImportTasks, createScheduleTasks, SCHEDULE_CRON_ITEMS } from './s
 
 // Per runner. An import holds two of the context's ten connections, and any other job one.
 const CONCURRENCY = 3;
+const QUEUE_POOL_SIZE = 6;
 /** How long `stop` waits for a running import before it aborts it. */
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -32,9 +34,13 @@ export async function startWorker(
   // Without this, a worker that was down would wait for each item's next turn.
   for (const { task, options } of cronItems) await queue.addJob(task, {}, options);
 
+  // A pool that the queue creates loses its error listener before its connections have closed.
+  const queuePool = createPool(
+    { connectionString: settings.DATABASE_URL, max: QUEUE_POOL_SIZE },
+    context.logger,
+  );
   const runnerOptions: RunnerOptions = {
-    connectionString: settings.DATABASE_URL,
-    maxPoolSize: CONCURRENCY,
+    pgPool: queuePool,
     concurrency: CONCURRENCY,
     gracefulShutdownAbortTimeout: SHUTDOWN_TIMEOUT_MS,
     noHandleSignals: true,
@@ -61,6 +67,7 @@ export async function startWorker(
     // A runner that has stopped by itself rejects.
     await Promise.allSettled(runners.map((runner) => runner.stop()));
     await queue.release();
+    await queuePool.end();
   }
 
   let stopping: Promise<void> | undefined;

@@ -8,7 +8,7 @@ const CONNECT_TIMEOUT_MS = 30_000;
 // Some stores generate the whole feed before they send its first byte.
 const IDLE_TIMEOUT_MS = 120_000;
 
-export interface DownloadOptions {
+interface DownloadOptions {
   signal?: AbortSignal;
   idleTimeoutMs?: number;
   /** Called when the server announces the length of the body. */

@@ -5,7 +5,7 @@ import { openSource, type SourceOptions } from './openSource.js';
 import { readFeed } from './readFeed.js';
 import type { DateOrder } from './values/date.js';
 
-export interface FeedFileOptions extends Omit<ImportOptions, 'openRows'>, SourceOptions {
+interface FeedFileOptions extends Omit<ImportOptions, 'openRows'>, SourceOptions {
   /** A file path or a URL. Defaults to the store's feed URL. */
   location?: string;
   /** Defaults to the store's encoding. */

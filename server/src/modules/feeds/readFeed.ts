@@ -1,4 +1,5 @@
 import type { Money } from '../../lib/money.js';
+import { quoteValue } from '../../lib/quoteValue.js';
 import type { CategoryId } from '../catalog/categories.js';
 import { FEED_COLUMN_NAMES } from './columnNames.js';
 import type { ByteSource } from './file/decodeText.js';
@@ -15,7 +16,7 @@ import { parseAvailability } from './values/availability.js';
 import { findCategoryByWords, findTaxonomyCategory } from './values/category.js';
 import { assertCurrency } from './values/currency.js';
 import { parseDateRange } from './values/date.js';
-import { InvalidValueError, quoteValue } from './values/invalidValue.js';
+import { InvalidValueError } from './values/invalidValue.js';
 import { parseImageUrls, parseLink } from './values/link.js';
 import { memoizeParser } from './values/memoize.js';
 import { parseOptionalPrice, parsePrice } from './values/price.js';

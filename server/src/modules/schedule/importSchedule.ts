@@ -10,7 +10,7 @@ import { addDays, toInstant, toMarketDate } from '../../lib/marketDate.js';
 /** The wait after the first, second, … failure. A store is given up after one more. */
 const RETRY_DELAYS_IN_MINUTES = [5, 10, 20, 40, 80];
 
-export interface ImportSchedule {
+interface ImportSchedule {
   /** Stores to import now. */
   dueStoreIds: string[];
   /** Whether today's import hour has passed, and every store has succeeded or been given up. */

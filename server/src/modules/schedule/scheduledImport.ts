@@ -1,6 +1,5 @@
-import { sql } from 'drizzle-orm';
-
 import type { Context } from '../../context.js';
+import { tryAcquireAdvisoryLock } from '../../db/advisoryLock.js';
 import { importFeedFile } from '../feeds/importFeedFile.js';
 import { getImportSchedule } from './importSchedule.js';
 
@@ -29,10 +28,7 @@ async function importAndLog(context: Context, { storeId, signal }: ScheduledImpo
 export async function runScheduledImport(context: Context, job: ScheduledImport): Promise<void> {
   await context.database.transaction(async (lockTransaction) => {
     const lockName = `scheduled import of ${job.storeId}`;
-    const { rows } = await lockTransaction.execute<{ is_locked: boolean }>(
-      sql`select pg_try_advisory_xact_lock(hashtextextended(${lockName}, 0)) as is_locked`,
-    );
-    if (!rows[0]?.is_locked) return;
+    if (!(await tryAcquireAdvisoryLock(lockTransaction, lockName))) return;
     const { dueStoreIds } = await getImportSchedule(context, job.importHour);
     if (dueStoreIds.includes(job.storeId)) await importAndLog(context, job);
   });

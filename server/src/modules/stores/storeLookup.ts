@@ -3,12 +3,11 @@ import { eq } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/client.js';
 import { nextStoreRevision, stores, type Store } from '../../db/schema/stores.js';
 import { OperatorError } from '../../lib/errors.js';
+import { quoteValue } from '../../lib/quoteValue.js';
 
 function requireStore(store: Store | undefined, storeId: string): Store {
   if (store) return store;
-  throw new OperatorError(
-    `Unknown store ${JSON.stringify(storeId)}; register it with "stores add"`,
-  );
+  throw new OperatorError(`Unknown store ${quoteValue(storeId)}; register it with "stores add"`);
 }
 
 export async function getStore(database: Queryable, storeId: string): Promise<Store> {

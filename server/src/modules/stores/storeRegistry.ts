@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { stores, type Store } from '../../db/schema/stores.js';
 import { OperatorError } from '../../lib/errors.js';
+import { quoteValue } from '../../lib/quoteValue.js';
 import { getStore } from './storeLookup.js';
 
 /** What an operator can set. An undefined field keeps its value or takes its default. */
@@ -17,7 +18,7 @@ export async function addStore(
 ): Promise<void> {
   if (!STORE_ID.test(storeId)) {
     throw new OperatorError(
-      `Invalid store id ${JSON.stringify(storeId)}; expected up to 64 ASCII letters, digits, "-", "_" or "."`,
+      `Invalid store id ${quoteValue(storeId)}; expected up to 64 ASCII letters, digits, "-", "_" or "."`,
     );
   }
   const { rowCount } = await database

@@ -1,7 +1,8 @@
 import type { Market } from '../../../lib/market.js';
+import { quoteValue } from '../../../lib/quoteValue.js';
 import { MAX_FIELD_LENGTH } from '../limits.js';
 import { isMarketCurrency } from '../values/currency.js';
-import { InvalidValueError, quoteValue } from '../values/invalidValue.js';
+import { InvalidValueError } from '../values/invalidValue.js';
 import { memoizeParser } from '../values/memoize.js';
 import { toLookupKey } from '../values/text.js';
 

@@ -1,6 +1,6 @@
 import { OperatorError } from '../../../lib/errors.js';
 import type { Market } from '../../../lib/market.js';
-import { quoteValue } from '../values/invalidValue.js';
+import { quoteValue } from '../../../lib/quoteValue.js';
 import { REPLACEMENT_CHARACTER } from '../values/text.js';
 import { createLayout, type FileFormat, type Layout } from './rawRow.js';
 import { splitRecords } from './splitRecords.js';

@@ -1,8 +1,8 @@
 import { Parser } from 'htmlparser2';
 
 import { OperatorError } from '../../../lib/errors.js';
+import { quoteValue } from '../../../lib/quoteValue.js';
 import { MAX_ROW_LENGTH, MAX_XML_DEPTH } from '../limits.js';
-import { quoteValue } from '../values/invalidValue.js';
 import { memoizeParser } from '../values/memoize.js';
 import type { Layout, RawRow, RowParser } from './rawRow.js';
 

@@ -1,6 +1,7 @@
 import { normalizeText } from '../../../lib/arabicText.js';
 import type { Market } from '../../../lib/market.js';
-import { InvalidValueError, quoteValue } from './invalidValue.js';
+import { quoteValue } from '../../../lib/quoteValue.js';
+import { InvalidValueError } from './invalidValue.js';
 import { memoizeParser } from './memoize.js';
 
 const RIYAL = ['ريال', 'ريالات', 'riyal', 'riyals', 'rial', 'rials'];

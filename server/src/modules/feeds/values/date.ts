@@ -5,14 +5,14 @@ import { normalizeSymbols, toLookupKey } from './text.js';
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export interface DateFormat {
+interface DateFormat {
   timeZone: string;
   /** How to read 01/02/2027. Without it, such a date is rejected. */
   dateOrder?: DateOrder;
 }
 
 /** Both ends are included. A time is one instant; a date alone is its whole day in the market. */
-export interface Period {
+interface Period {
   start: Date;
   end: Date;
 }

@@ -1,4 +1,4 @@
-export type RejectionCode =
+type RejectionCode =
   | 'missing_value'
   | 'column_count'
   | 'field_too_long'
@@ -25,12 +25,4 @@ export class InvalidValueError extends Error {
   ) {
     super(message);
   }
-}
-
-const MAX_QUOTED_LENGTH = 80;
-
-/** Quotes text from a file for a message: shortened, with NUL and lone surrogates escaped. */
-export function quoteValue(text: string): string {
-  const isLong = text.length > MAX_QUOTED_LENGTH;
-  return JSON.stringify(isLong ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text);
 }

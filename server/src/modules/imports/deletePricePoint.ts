@@ -4,6 +4,7 @@ import type { Context } from '../../context.js';
 import { products } from '../../db/schema/products.js';
 import { OperatorError } from '../../lib/errors.js';
 import type { MarketDate } from '../../lib/marketDate.js';
+import { quoteValue } from '../../lib/quoteValue.js';
 import { parseProductId } from '../catalog/productId.js';
 import { findPriceOn, removePoint } from '../pricing/priceHistory.js';
 import { loadTrackedProducts, saveRevisions } from '../pricing/trackedProducts.js';
@@ -21,7 +22,7 @@ export async function deletePricePoint(
       .select({ storeId: products.storeId })
       .from(products)
       .where(hasId);
-    if (!product) throw new OperatorError(`Unknown product ${JSON.stringify(productId)}`);
+    if (!product) throw new OperatorError(`Unknown product ${quoteValue(productId)}`);
 
     await lockStore(transaction, product.storeId);
     const [stored] = await loadTrackedProducts(transaction, hasId);

@@ -13,7 +13,7 @@ import { claimMarketCurrency } from './marketCurrency.js';
 /** An import that takes longer is rolled back. The inbox's overlap relies on this bound. */
 export const IMPORT_TIMEOUT_MS = 30 * 60_000;
 
-export interface FeedRequest {
+interface FeedRequest {
   store: Store;
   /** The instant at which the feed's prices hold: now, or noon of an earlier `date`. */
   observedAt: Date;

@@ -8,6 +8,7 @@ import { splitIntoBatches } from '../../lib/batches.js';
 import { groupBy } from '../../lib/groupBy.js';
 import type { MarketDate } from '../../lib/marketDate.js';
 import { toMajorUnits, type Money } from '../../lib/money.js';
+import { quoteValue } from '../../lib/quoteValue.js';
 import type { AcceptedRow, HistoryItem, RowSource } from '../feeds/rowTypes.js';
 import { addPoints, findPriceOn, type PricePoint } from '../pricing/priceHistory.js';
 import {
@@ -23,7 +24,7 @@ const ROW_BATCH_SIZE = 20_000;
 const PRODUCT_BATCH_SIZE = 200;
 
 /** `rowCount` is the sum of the other three counts. */
-export interface HistoryResult extends RejectionLog {
+interface HistoryResult extends RejectionLog {
   rowCount: number;
   importedCount: number;
   /** Rows that give no point, because nobody could pay their price. */
@@ -115,7 +116,7 @@ async function saveStagedProducts(
 
     for (const { product } of trackedProducts) pointsById.delete(product.externalId);
     for (const [id, points] of pointsById) {
-      const reason = `id ${JSON.stringify(id)} is in no imported feed of the store`;
+      const reason = `id ${quoteValue(id)} is in no imported feed of the store`;
       for (const [rowNumber] of points)
         addRejection(log, { rowNumber, id, code: 'unknown_id', reason });
     }

@@ -1,7 +1,7 @@
 import type { Rejection } from '../feeds/rowTypes.js';
 
 /** Bounds memory on a huge file. Counts still cover every rejection. */
-export const MAX_LISTED_REJECTIONS = 10_000;
+const MAX_LISTED_REJECTIONS = 10_000;
 
 export interface RejectionLog {
   rejectedCount: number;

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { products } from '../../db/schema/products.js';
+import { quoteValue } from '../../lib/quoteValue.js';
 import type { ParsedRow } from '../feeds/rowTypes.js';
 import type { FingerprintedItem, ImportRun } from './importRun.js';
 
@@ -27,7 +28,7 @@ export async function stageIds(
     const id = 'item' in row ? row.item.externalId : row.id;
     const isFirstUse = id !== null && unclaimedIds.delete(id);
     if (isFirstUse || !('item' in row)) return row;
-    const reason = `id ${JSON.stringify(id)} repeats an earlier row`;
+    const reason = `id ${quoteValue(id)} repeats an earlier row`;
     return { rowNumber: row.rowNumber, id, code: 'repeated_id', reason };
   });
 }

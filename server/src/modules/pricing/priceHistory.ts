@@ -7,7 +7,7 @@ export interface PricePoint {
 }
 
 /** Both ends are included. */
-export interface DateRange {
+interface DateRange {
   startDate: MarketDate;
   endDate: MarketDate;
 }

@@ -10,7 +10,7 @@ import {
 } from './priceHistory.js';
 import { listRecentPriceSteps } from './sparkline.js';
 
-export const MIN_BADGE_POINT_COUNT = 7;
+const MIN_BADGE_POINT_COUNT = 7;
 
 /** Everything that a product row derives from its history. */
 export interface PriceSummary extends Discount {

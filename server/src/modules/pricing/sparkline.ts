@@ -4,7 +4,7 @@ import type { PriceHistory, PricePoint } from './priceHistory.js';
 
 const MAX_DAYS_AGO = 29;
 
-export interface SparklineStep {
+interface SparklineStep {
   daysAgo: number;
   price: Money;
 }

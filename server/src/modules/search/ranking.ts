@@ -7,7 +7,7 @@ import type { TextQuery } from './textQuery.js';
 
 export type SearchSort = DealSort | 'relevance';
 
-export interface Ranking {
+interface Ranking {
   /** Conditions on the query, most important first. A result that meets one comes earlier. */
   criteria: SQL[];
   /** Orders the results that meet the same criteria. Equals an index of `search_documents`. */

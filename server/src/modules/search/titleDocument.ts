@@ -1,7 +1,7 @@
 import { findMainItem, isStopWord, listWordLexemes, parseTerms, type Term } from './terms.js';
 import { splitWords } from './words.js';
 
-export interface TitleDocument {
+interface TitleDocument {
   /** A `tsvector` literal. Weight A marks the subject: the terms that say what is sold. */
   lexemes: string;
   wordCount: number;

@@ -15,11 +15,11 @@ async function expectDealsTheme(page: Page, scheme: keyof typeof CARD_BACKGROUND
 test.beforeEach(async ({ page }) => {
   await importFeed([HEADPHONES]);
   await launchApp(page);
+  // react-native-web misses a change of the system's theme during the app's first render.
+  await expectDealsTheme(page, 'light');
 });
 
 test('Acceptance 11: Theme, following the system', async ({ page }) => {
-  await expectDealsTheme(page, 'light');
-
   await page.emulateMedia({ colorScheme: 'dark' });
 
   await expectDealsTheme(page, 'dark');

@@ -22,6 +22,7 @@ import { createResponseCache } from './responseCache.js';
 import type { Route } from './route.js';
 
 const MAX_BODY_SIZE = '32kb';
+const RATE_WINDOW_SECONDS = 60;
 
 // Headers are a large part of a small response, so those for obsolete browsers are left out.
 const SECURITY_HEADERS: HelmetOptions = {
@@ -56,11 +57,14 @@ export function createApp(context: Context, settings: ApiSettings): Express {
   app.use(helmet(SECURITY_HEADERS));
   app.use(
     rateLimit({
-      windowMs: 60_000,
+      windowMs: RATE_WINDOW_SECONDS * 1000,
       limit: settings.RATE_LIMIT_PER_MINUTE,
       // Its checks print the client's address to the console.
       validate: false,
-      handler: (_request, _response, next, { limit }) => {
+      // One client's remaining count does not belong in a response that a CDN may share.
+      legacyHeaders: false,
+      handler: (_request, response, next, { limit }) => {
+        response.setHeader('Retry-After', RATE_WINDOW_SECONDS);
         next(new ProblemError('rate_limited', `More than ${String(limit)} requests in one minute`));
       },
     }),

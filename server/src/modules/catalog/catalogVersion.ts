@@ -5,7 +5,7 @@ import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { stores } from '../../db/schema/stores.js';
 import { isStoreCurrent } from './productFilters.js';
 
-const getVersionQuery = definePreparedQuery((database) =>
+const getVersionQuery = definePreparedQuery((database, name) =>
   database
     .select({
       // Revisions only grow, so the sum changes with each one, in whatever order they commit.
@@ -13,7 +13,7 @@ const getVersionQuery = definePreparedQuery((database) =>
       currentStoreCount: sql<string>`count(*) filter (where ${isStoreCurrent(sql.placeholder('now'))})`,
     })
     .from(stores)
-    .prepare('get_catalog_version'),
+    .prepare(name),
 );
 
 /** Changes whenever a list of products can: with a write to a store, a stale store or a new day. */

@@ -1,10 +1,8 @@
-import { sql } from 'drizzle-orm';
-
 import { getToday, type Context } from '../../context.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
-import { priceIntervals, products } from '../../db/schema/products.js';
-import type { MarketDate } from '../../lib/marketDate.js';
-import { toMajorUnits, type Money } from '../../lib/money.js';
+import { products } from '../../db/schema/products.js';
+import { toMajorUnits } from '../../lib/money.js';
+import { historyColumn } from '../pricing/historyColumn.js';
 import {
   clipHistory,
   countPoints,
@@ -20,20 +18,12 @@ import { createProductNotFoundError, parseProductId } from './productId.js';
 
 const RANGE_DAY_COUNTS = { '7d': 7, '30d': 30 };
 
-type IntervalTuple = [startDate: MarketDate, endDate: MarketDate, price: Money];
-
-// One JSON value parses faster than a result row per interval.
-const intervalTuples = sql<IntervalTuple[] | null>`(
-  select json_agg(json_build_array(start_date, end_date, price) order by start_date)
-  from ${priceIntervals} where product_id = products.id
-)`;
-
-const getHistoryQuery = definePreparedQuery((database) =>
+const getHistoryQuery = definePreparedQuery((database, name) =>
   database
-    .select({ firstSeenOn: products.firstSeenOn, intervals: intervalTuples })
+    .select({ firstSeenOn: products.firstSeenOn, history: historyColumn })
     .from(products)
     .where(isAvailableProduct)
-    .prepare('get_price_history'),
+    .prepare(name),
 );
 
 function toApiPoint({ date, price }: PricePoint): PricePoint {
@@ -61,11 +51,7 @@ export async function getPriceChart(
     chartRange === 'all'
       ? { startDate: product.firstSeenOn, endDate: today }
       : getTrailingRange(today, RANGE_DAY_COUNTS[chartRange]);
-  const history = (product.intervals ?? []).map(([startDate, endDate, price]) => ({
-    startDate,
-    endDate,
-    price,
-  }));
+  const { history } = product;
   const points = expandToPoints(clipHistory(history, range));
   const lowestPoint = findLowestPoint(history);
   const highestPoint = findHighestPoint(history);

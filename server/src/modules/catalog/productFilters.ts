@@ -17,7 +17,9 @@ export function isStoreCurrent(now: Date | Placeholder): SQL {
   return sql`${stores.isEnabled} and ${stores.lastImportedAt} >= ${now}::timestamptz - interval '72 hours'`;
 }
 
-export function matchesFilters({ category, discountStatus }: ProductListQuery): SQL | undefined {
+export type ProductFilters = Pick<ProductListQuery, 'category' | 'discountStatus'>;
+
+export function matchesFilters({ category, discountStatus }: ProductFilters): SQL | undefined {
   return and(category && eq(products.categoryId, category), discountStatus && isGenuineDeal);
 }
 

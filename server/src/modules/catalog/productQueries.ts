@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, max, ne } from 'drizzle-orm';
+import { and, asc, count, desc, eq, max, ne, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
@@ -12,35 +12,48 @@ import {
   isDiscounted,
   isStoreCurrent,
   matchesFilters,
+  type ProductFilters,
 } from './productFilters.js';
 import { createProductNotFoundError, parseProductId } from './productId.js';
 import { productColumns, type ProductRecord } from './productResponse.js';
 
 const MAX_OFFER_COUNT = 20;
 
+type DealsVariant = ProductFilters & { sort: DealSort };
+
 const belongsToStore = eq(stores.id, products.storeId);
 
-export async function listDeals(
-  { database, clock }: Context,
-  query: ProductListQuery & { sort: DealSort },
-): Promise<ProductRecord[]> {
-  return database
+/** Each combination of sort and filters is a statement of its own, so that it gets its own plan. */
+const getDealsQuery = definePreparedQuery((database, name, variant: DealsVariant) =>
+  database
     .select(productColumns)
     .from(products)
     .innerJoin(stores, belongsToStore)
-    .where(and(isDiscounted, isStoreCurrent(clock.getNow()), matchesFilters(query)))
-    .orderBy(...getSortOrder(query.sort))
-    .limit(query.pageSize + 1)
-    .offset((query.page - 1) * query.pageSize);
+    .where(and(isDiscounted, isStoreCurrent(sql.placeholder('now')), matchesFilters(variant)))
+    .orderBy(...getSortOrder(variant.sort))
+    .limit(sql.placeholder('limit'))
+    .offset(sql.placeholder('offset'))
+    .prepare(name),
+);
+
+export function listDeals(
+  { database, clock }: Context,
+  { sort, category, discountStatus, page, pageSize }: ProductListQuery & DealsVariant,
+): Promise<ProductRecord[]> {
+  return getDealsQuery(database, { sort, category, discountStatus }).execute({
+    now: clock.getNow(),
+    limit: pageSize + 1,
+    offset: (page - 1) * pageSize,
+  });
 }
 
-const getProductQuery = definePreparedQuery((database) =>
+const getProductQuery = definePreparedQuery((database, name) =>
   database
     .select({ ...productColumns, gtin: products.gtin })
     .from(products)
     .innerJoin(stores, belongsToStore)
     .where(isAvailableProduct)
-    .prepare('get_product'),
+    .prepare(name),
 );
 
 export async function getAvailableProduct(

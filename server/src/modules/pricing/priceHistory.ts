@@ -13,7 +13,7 @@ interface DateRange {
 }
 
 /** Consecutive daily points of one price. */
-export interface PriceInterval extends DateRange {
+interface PriceInterval extends DateRange {
   price: Money;
 }
 

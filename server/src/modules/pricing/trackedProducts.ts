@@ -5,11 +5,10 @@ import { sql, type SQL } from 'drizzle-orm';
 import { getToday, type Context } from '../../context.js';
 import { buildBulkInsert, buildBulkUpdate, buildRecordset } from '../../db/bulkWrite.js';
 import type { Transaction } from '../../db/client.js';
-import { isAnyOf } from '../../db/conditions.js';
 import { priceIntervals, products, type ProductRow } from '../../db/schema/products.js';
-import { groupBy } from '../../lib/groupBy.js';
 import { toNoonInstant } from '../../lib/marketDate.js';
-import type { PriceHistory, PriceInterval } from './priceHistory.js';
+import { historyColumn } from './historyColumn.js';
+import type { PriceHistory } from './priceHistory.js';
 import { summarizePrices } from './priceSummary.js';
 
 export interface TrackedProduct {
@@ -30,20 +29,10 @@ export async function loadTrackedProducts(
   transaction: Transaction,
   condition: SQL | undefined,
 ): Promise<TrackedProduct[]> {
-  const productRows = await transaction.select().from(products).where(condition);
-  if (productRows.length === 0) return [];
-  const intervalRows = await transaction
-    .select()
-    .from(priceIntervals)
-    .where(
-      isAnyOf(
-        priceIntervals.productId,
-        productRows.map(({ id }) => id),
-      ),
-    )
-    .orderBy(priceIntervals.productId, priceIntervals.startDate);
-  const histories = groupBy(intervalRows, ({ productId }) => productId);
-  return productRows.map((product) => ({ product, history: histories.get(product.id) ?? [] }));
+  return transaction
+    .select({ product: products, history: historyColumn })
+    .from(products)
+    .where(condition);
 }
 
 /** Returns the intervals of `history` that `otherHistory` lacks, as table rows. */
@@ -52,11 +41,12 @@ function subtractHistory(
   history: PriceHistory,
   otherHistory: PriceHistory,
 ): IntervalRow[] {
-  const toKey = ({ startDate, endDate, price }: PriceInterval): string =>
-    `${startDate} ${endDate} ${price}`;
-  const otherKeys = new Set(otherHistory.map(toKey));
+  const otherIntervals = new Map(otherHistory.map((interval) => [interval.startDate, interval]));
   return history
-    .filter((interval) => !otherKeys.has(toKey(interval)))
+    .filter(({ startDate, endDate, price }) => {
+      const otherInterval = otherIntervals.get(startDate);
+      return otherInterval?.endDate !== endDate || otherInterval.price !== price;
+    })
     .map(({ startDate, endDate, price }) => ({ productId, startDate, endDate, price }));
 }
 

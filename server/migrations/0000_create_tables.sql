@@ -198,10 +198,10 @@ CREATE INDEX "digest_pushes_broadcast_index" ON "digest_pushes" USING btree ("br
 CREATE INDEX "digest_pushes_pending_index" ON "digest_pushes" USING btree ("id") WHERE "digest_pushes"."push_status" = 'pending';--> statement-breakpoint
 CREATE INDEX "products_external_id_index" ON "products" USING btree ("store_id" text_pattern_ops,"external_id" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "products_gtin_index" ON "products" USING btree ("gtin") WHERE "products"."gtin" is not null;--> statement-breakpoint
-CREATE INDEX "deals_newest_index" ON "products" USING btree ("newest_on" DESC NULLS FIRST,"updated_at" DESC NULLS FIRST,"id") WHERE "products"."is_available" and "products"."discount_pct" >= 1;--> statement-breakpoint
-CREATE INDEX "deals_discount_index" ON "products" USING btree ("discount_pct" DESC NULLS FIRST,"updated_at" DESC NULLS FIRST,"id") WHERE "products"."is_available" and "products"."discount_pct" >= 1;--> statement-breakpoint
-CREATE INDEX "deals_price_asc_index" ON "products" USING btree ("current_price","updated_at" DESC NULLS FIRST,"id") WHERE "products"."is_available" and "products"."discount_pct" >= 1;--> statement-breakpoint
-CREATE INDEX "deals_price_desc_index" ON "products" USING btree ("current_price" DESC NULLS FIRST,"updated_at" DESC NULLS FIRST,"id") WHERE "products"."is_available" and "products"."discount_pct" >= 1;--> statement-breakpoint
+CREATE INDEX "deals_newest_index" ON "products" USING btree ("newest_on" DESC NULLS FIRST,"updated_at" DESC NULLS FIRST,"id","category_id","discount_status") WHERE "products"."is_available" and "products"."discount_pct" >= 1;--> statement-breakpoint
+CREATE INDEX "deals_discount_index" ON "products" USING btree ("discount_pct" DESC NULLS FIRST,"updated_at" DESC NULLS FIRST,"id","category_id","discount_status") WHERE "products"."is_available" and "products"."discount_pct" >= 1;--> statement-breakpoint
+CREATE INDEX "deals_price_asc_index" ON "products" USING btree ("current_price","updated_at" DESC NULLS FIRST,"id","category_id","discount_status") WHERE "products"."is_available" and "products"."discount_pct" >= 1;--> statement-breakpoint
+CREATE INDEX "deals_price_desc_index" ON "products" USING btree ("current_price" DESC NULLS FIRST,"updated_at" DESC NULLS FIRST,"id","category_id","discount_status") WHERE "products"."is_available" and "products"."discount_pct" >= 1;--> statement-breakpoint
 CREATE INDEX "search_documents_lexemes_index" ON "search_documents" USING gin ("lexemes") WITH (gin_pending_list_limit=512);--> statement-breakpoint
 CREATE INDEX "search_category_index" ON "search_documents" USING btree ("category_id");--> statement-breakpoint
 CREATE INDEX "search_relevance_index" ON "search_documents" USING btree ("is_one_word" DESC NULLS FIRST,"in_stock" DESC NULLS FIRST,"price_digit_count" DESC NULLS FIRST,"word_count","discount_pct" DESC NULLS FIRST,"id");--> statement-breakpoint

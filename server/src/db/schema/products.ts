@@ -9,6 +9,8 @@ import {
   primaryKey,
   smallint,
   text,
+  type ExtraConfigColumn,
+  type IndexBuilder,
 } from 'drizzle-orm/pg-core';
 
 import type { CategoryId } from '../../modules/catalog/categories.js';
@@ -67,8 +69,18 @@ export const products = pgTable(
     recentPriceSteps: jsonb('recent_price_steps').$type<PricePoint[]>().notNull(),
   },
   (table) => {
-    const isDeal = sql`${table.isAvailable} and ${table.discountPct} >= 1`;
-    // `nullsFirst` makes the index order equal to that of a plain ORDER BY ... DESC.
+    // `nullsFirst` makes the index order equal to that of a plain ORDER BY ... DESC. The last two
+    // columns let a filtered page skip other products without reading their rows.
+    const defineDealsIndex = (name: string, sortKey: Partial<ExtraConfigColumn>): IndexBuilder =>
+      index(name)
+        .on(
+          sortKey,
+          table.updatedAt.desc().nullsFirst(),
+          table.id,
+          table.categoryId,
+          table.discountStatus,
+        )
+        .where(sql`${table.isAvailable} and ${table.discountPct} >= 1`);
     return [
       // `text_pattern_ops` compares bytes, which is faster than the database's collation.
       index('products_external_id_index').on(
@@ -78,18 +90,10 @@ export const products = pgTable(
       index('products_gtin_index')
         .on(table.gtin)
         .where(sql`${table.gtin} is not null`),
-      index('deals_newest_index')
-        .on(table.newestOn.desc().nullsFirst(), table.updatedAt.desc().nullsFirst(), table.id)
-        .where(isDeal),
-      index('deals_discount_index')
-        .on(table.discountPct.desc().nullsFirst(), table.updatedAt.desc().nullsFirst(), table.id)
-        .where(isDeal),
-      index('deals_price_asc_index')
-        .on(table.currentPrice.asc(), table.updatedAt.desc().nullsFirst(), table.id)
-        .where(isDeal),
-      index('deals_price_desc_index')
-        .on(table.currentPrice.desc().nullsFirst(), table.updatedAt.desc().nullsFirst(), table.id)
-        .where(isDeal),
+      defineDealsIndex('deals_newest_index', table.newestOn.desc().nullsFirst()),
+      defineDealsIndex('deals_discount_index', table.discountPct.desc().nullsFirst()),
+      defineDealsIndex('deals_price_asc_index', table.currentPrice.asc()),
+      defineDealsIndex('deals_price_desc_index', table.currentPrice.desc().nullsFirst()),
     ];
   },
 );

@@ -7,6 +7,7 @@ declare namespace NodeJS {
     GOOGLE_SERVICES_JSON?: string;
     GOOGLE_SERVICES_PLIST?: string;
     CHROMIUM_PATH?: string;
+    PATH?: string;
     PORT?: string;
     RCT_METRO_PORT?: string;
   }

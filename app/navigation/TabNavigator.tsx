@@ -96,6 +96,7 @@ function createTabOptions(
         weight={focused ? 'bold' : 'medium'}
         color={focused ? 'accent' : 'textSecondary'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
       >
         {title}
